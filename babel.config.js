@@ -3,6 +3,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as name`, which the React Native preset does not transform.
     "@babel/plugin-transform-export-namespace-from",
+    "./scripts/inline-api-url.js",
     "react-native-worklets/plugin",
   ],
 };

@@ -20,6 +20,12 @@ export class TimeoutError extends NetworkError {}
 /** A write failed because the device has no free storage. */
 export class StorageFullError extends Error {}
 
+/** The selected file could not be decoded as an image. */
+export class UnreadableImageError extends Error {}
+
+/** The user denied the storage permission that the cropper needs on Android 10 and older. */
+export class StoragePermissionError extends Error {}
+
 /** The record was deleted, possibly by sync, after the screen loaded it. */
 export class RecordDeletedError extends Error {}
 
@@ -35,6 +41,12 @@ export function getErrorMessage(error: unknown): string {
   }
   if (error instanceof StorageFullError) {
     return "This phone is out of storage. Free some space and try again.";
+  }
+  if (error instanceof UnreadableImageError) {
+    return "This image could not be opened. Choose another one.";
+  }
+  if (error instanceof StoragePermissionError) {
+    return "Allow storage access in your phone's settings to crop the image.";
   }
   if (error instanceof RecordDeletedError) {
     return "This record has been deleted.";
