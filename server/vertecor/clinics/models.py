@@ -1,0 +1,42 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from vertecor.clock import get_current_time
+from vertecor.codes import generate_code
+from vertecor.database import Base
+
+
+class Tier(StrEnum):
+    FREE = "free"
+    PRO = "pro"
+
+
+class Role(StrEnum):
+    CLINICIAN = "clinician"
+    ADMIN = "admin"
+
+
+class Clinic(Base):
+    __tablename__ = "clinics"
+
+    id: Mapped[str] = mapped_column(primary_key=True, default=generate_code)
+    name: Mapped[str]
+    tier: Mapped[Tier]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class Member(Base):
+    """A user belongs to at most one clinic."""
+
+    __tablename__ = "members"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    clinic_id: Mapped[str] = mapped_column(ForeignKey("clinics.id"), index=True)
+    role: Mapped[Role]
+    joined_at: Mapped[datetime] = mapped_column(default=get_current_time)
