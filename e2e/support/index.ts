@@ -1,0 +1,11 @@
+export { expect, type Page } from "@playwright/test";
+export * from "./clinics";
+export * from "./device";
+export * from "./fixtures";
+export * from "./images";
+export * from "./pdf";
+export * from "./phone-size";
+export * from "./screenshots";
+export * from "./server";
+export * from "./session";
+export * from "./stack";
