@@ -1,0 +1,68 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { palette, space } from "../theme/tokens";
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+import { ScrimModal } from "./scrim-modal";
+
+interface BottomSheetProps {
+  title: string;
+  onClose: () => void;
+  /** Pass false when `children` scroll themselves. The sheet then takes its full height. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** It is open while mounted. */
+export function BottomSheet({
+  title,
+  onClose,
+  isScrollable = true,
+  children,
+}: BottomSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrimModal onClose={onClose} style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
+      <View
+        style={[styles.sheet, !isScrollable && styles.fullHeight, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.header}>
+          <AppText role="heading" variant="subtitle" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </ScrimModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { justifyContent: "flex-end" },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: palette.page,
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+  },
+  fullHeight: { flexGrow: 1 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,62 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { heights, palette, space } from "../theme/tokens";
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+export interface TopBarProps {
+  title: string;
+  /** Without it the bar belongs to a tab's root screen and shows a large title. */
+  onBack?: () => void;
+  action?: ReactNode;
+  isDark?: boolean;
+}
+
+export function TopBar({ title, onBack, action, isDark = false }: TopBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[{ paddingTop: insets.top }, onBack && !isDark && styles.outlined]}>
+      <View style={[styles.row, !onBack && styles.rootRow]}>
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            onPress={onBack}
+            variant={isDark ? "onDark" : "plain"}
+          />
+        )}
+        <AppText
+          role="heading"
+          variant={onBack ? "heading" : "title"}
+          color={isDark ? "onDark" : "text"}
+          align={onBack ? "center" : "left"}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View style={styles.action}>{action}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlined: {
+    backgroundColor: palette.card,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.cardOutline,
+  },
+  row: {
+    minHeight: heights.topBar,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  rootRow: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  title: { flex: 1 },
+  action: { minWidth: heights.touchTarget, flexDirection: "row", justifyContent: "flex-end" },
+});

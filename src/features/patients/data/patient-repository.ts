@@ -1,0 +1,120 @@
+import { v4 as createUuid } from "uuid";
+import type { RecordReference } from "../../../core/database/change-queue";
+import { getNextTimestamp, type RecordStore } from "../../../core/database/record-store";
+import { buildDeletion } from "../../../core/database/statements";
+import { RecordDeletedError } from "../../../core/errors";
+import { normalizeText } from "../../../core/text";
+import type { Patient, PatientDetails, PatientSummary } from "../domain/patient";
+import { buildPatientUpsert, selectPatients } from "./patient-rows";
+
+export interface PatientSearch {
+  /** Each word must occur in the name, record number or breed, ignoring case and accents. */
+  text: string;
+  limit: number;
+  offset: number;
+}
+
+export interface PatientRepository {
+  /** Sorted by name. */
+  searchPatients(search: PatientSearch): Promise<PatientSummary[]>;
+  getPatient(id: string): Promise<Patient | null>;
+  findByRecordNo(recordNo: string): Promise<Patient[]>;
+  createPatient(details: PatientDetails): Promise<Patient>;
+  updatePatient(id: string, changes: Partial<PatientDetails>): Promise<Patient>;
+  /** Also deletes the patient's measurements and image files. */
+  deletePatient(id: string): Promise<void>;
+}
+
+const WORD_CONDITION =
+  "instr(normalized_name || ' ' || normalized_record_no || ' ' || normalized_breed, ?) > 0";
+const LATEST_FIRST = "ORDER BY m.study_date DESC, m.created_at DESC, m.id DESC LIMIT 1";
+
+export function createPatientRepository(store: RecordStore, userId: string): PatientRepository {
+  const { database } = store;
+
+  async function getPatient(id: string): Promise<Patient | null> {
+    const [patient] = await selectPatients(database, "id = ?", [id]);
+    return patient ?? null;
+  }
+
+  async function writePatient(patient: Patient): Promise<Patient> {
+    const reference: RecordReference = { kind: "patient", id: patient.id };
+    await store.commitLocalChange([reference], [buildPatientUpsert(patient)]);
+    return patient;
+  }
+
+  /** The server may still hold these under another patient, out of reach of its own cascade. */
+  async function listQueuedMeasurements(patientId: string): Promise<RecordReference[]> {
+    const rows = await database.queryRows<{ id: string }>(
+      "SELECT id FROM measurements WHERE patient_id = ?",
+      [patientId],
+    );
+    const measurementIds = new Set(rows.map((row) => row.id));
+    const changes = await store.queue.listChanges();
+    return changes.filter(({ kind, id }) => kind === "measurement" && measurementIds.has(id));
+  }
+
+  return {
+    getPatient,
+
+    searchPatients({ text, limit, offset }) {
+      const words = normalizeText(text).split(" ");
+      return database.queryRows<PatientSummary>(
+        `SELECT page.id, page.name, page.record_no AS recordNo, page.breed,
+          latest.study_date AS lastStudyDate, latest.vhs, latest.vlas,
+          json_extract(latest.analysis_json, '$.reason') AS warningReason,
+          (SELECT images.id FROM measurements m JOIN images ON images.measurement_id = m.id
+            WHERE m.patient_id = page.id ${LATEST_FIRST}) AS imageId
+        FROM (
+          SELECT * FROM patients WHERE ${words.map(() => WORD_CONDITION).join(" AND ")}
+          ORDER BY normalized_name, id LIMIT ? OFFSET ?
+        ) page
+        LEFT JOIN measurements latest
+          ON latest.id = (SELECT m.id FROM measurements m WHERE m.patient_id = page.id ${LATEST_FIRST})
+        ORDER BY page.normalized_name, page.id`,
+        [...words, limit, offset],
+      );
+    },
+
+    findByRecordNo: (recordNo) =>
+      selectPatients(database, "record_no IS NOT NULL AND normalized_record_no = ?", [
+        normalizeText(recordNo),
+      ]),
+
+    createPatient: (details) =>
+      store.runExclusive(() => {
+        const now = store.getCurrentTime().toISOString();
+        const id = createUuid();
+        return writePatient({
+          ...details,
+          id,
+          ownerUserId: userId,
+          createdAt: now,
+          updatedAt: now,
+        });
+      }),
+
+    updatePatient: (id, changes) =>
+      store.runExclusive(async () => {
+        const patient = await getPatient(id);
+        if (patient === null) {
+          throw new RecordDeletedError(`Patient ${id} does not exist`);
+        }
+        const updatedAt = getNextTimestamp(store.getCurrentTime(), patient.updatedAt);
+        return writePatient({ ...patient, ...changes, updatedAt });
+      }),
+
+    deletePatient: (id) =>
+      store.runExclusive(async () => {
+        const references = [
+          ...(await listQueuedMeasurements(id)),
+          { kind: "patient", id } as const,
+        ];
+        const deletedAt = store.getCurrentTime().toISOString();
+        await store.commitLocalChange(
+          references,
+          references.flatMap((reference) => buildDeletion(reference, deletedAt)),
+        );
+      }),
+  };
+}
