@@ -1,9 +1,9 @@
-import * as z from "zod";
+import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand";
-import { createApiClient, type ApiClient } from "../../../core/api/api-client";
+import { createApiClient, readData, type ApiClient } from "../../../core/api/api-client";
 import type { Profile } from "../../../core/api/types";
 import type { Services } from "../../../core/services/services";
-import { createStoredValue } from "../../../core/stored-value";
+import { createStoredProfile, revokeToken } from "../data/stored-session";
 
 export interface SignedInSession {
   status: "signedIn";
@@ -12,92 +12,140 @@ export interface SignedInSession {
   api: ApiClient;
 }
 
-export type SignOutCause = "user" | "expired";
+export type SignOutCause = "user" | "expired" | "deleted";
 
-export type Session =
-  | { status: "restoring" }
-  /** `cause` is null when nobody was signed in at start-up. */
-  | { status: "signedOut"; cause: SignOutCause | null }
-  | SignedInSession;
+export interface SignedOutSession {
+  status: "signedOut";
+  /** Null when nobody was signed in at start-up. */
+  cause: SignOutCause | null;
+  /** The address of the expired session, for the sign-in form. */
+  email?: string;
+}
+
+export type Session = { status: "restoring" } | SignedOutSession | SignedInSession;
 
 export interface SessionState {
   session: Session;
   /** Opens the stored session without the network. */
   restoreSession(): Promise<void>;
   startSession(token: string, profile: Profile): Promise<void>;
-  /** Ignores a `profile` of anyone but the signed-in user. */
-  updateProfile(profile: Profile): Promise<void>;
-  /** Forgets the token and profile. The account's records stay on the device. */
+  /** Reloads the signed-in user's profile. On failure it resolves and keeps the cached one. */
+  refreshProfile(): Promise<void>;
+  /** Works offline. The account's records stay on the device. */
   endSession(cause: SignOutCause): Promise<void>;
+  /** Revokes the tokens of signed-out sessions. On failure it resolves and keeps them pending. */
+  revokePendingTokens(): Promise<void>;
 }
 
-const profileSchema: z.ZodType<Profile> = z.object({
-  userId: z.string(),
-  email: z.string(),
-  displayName: z.string(),
-  role: z.enum(["clinician", "admin"]),
-  clinic: z.object({ id: z.string(), name: z.string(), tier: z.enum(["free", "pro"]) }),
-  usage: z.object({
-    month: z.string(),
-    previews: z.number(),
-    saves: z.number(),
-    previewLimit: z.number().nullable(),
-    saveLimit: z.number().nullable(),
-  }),
-});
-
+/**
+ * A stored session is a token in the keychain plus a profile. Sign-out deletes the profile at once
+ * and the token after the server has revoked it, so a token without a profile awaits revocation.
+ */
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const storedProfile = createStoredValue(services.keyValueStore, "profile", profileSchema);
+  const { tokenStore } = services;
+  const storedProfile = createStoredProfile(services.keyValueStore);
+  const storageMutex = new Mutex();
+  const pendingTokens = new Set<string>();
+  let startedRefreshCount = 0;
+  let appliedRefreshNumber = 0;
 
   return createStore<SessionState>((set, get) => {
+    function isCurrentToken(token: string): boolean {
+      const { session } = get();
+      return session.status === "signedIn" && session.token === token;
+    }
+
     function openSession(token: string, profile: Profile): void {
       const api = createApiClient(services, {
         token,
         onRejected() {
-          const { session, endSession } = get();
-          if (session.status === "signedIn" && session.token === token) {
-            void endSession("expired");
+          if (isCurrentToken(token)) {
+            get()
+              .endSession("expired")
+              .catch((error) => console.warn("Deleting the expired session failed", error));
           }
         },
       });
       set({ session: { status: "signedIn", token, profile, api } });
     }
 
+    async function revokePendingToken(token: string): Promise<void> {
+      await revokeToken(services, token);
+      await storageMutex.runExclusive(async () => {
+        if ((await tokenStore.getToken()) === token) {
+          await tokenStore.deleteToken();
+        }
+      });
+      pendingTokens.delete(token);
+    }
+
     return {
       session: { status: "restoring" },
 
       async restoreSession() {
-        // Both are required: on iOS a keychain item outlives an uninstall, and the profile does not.
         const [token, profile] = await Promise.all([
-          services.tokenStore.getToken(),
+          tokenStore.getToken(),
           storedProfile.readValue(),
         ]).catch(() => [null, null]);
         if (token !== null && profile !== null) {
           openSession(token, profile);
-        } else {
-          set({ session: { status: "signedOut", cause: null } });
+          return;
         }
+        if (token !== null) {
+          pendingTokens.add(token);
+        }
+        set({ session: { status: "signedOut", cause: null } });
       },
 
       async startSession(token, profile) {
-        // In this order a crash cannot pair one user's token with another user's profile.
-        await storedProfile.deleteValue();
-        await services.tokenStore.setToken(token);
-        await storedProfile.writeValue(profile);
-        openSession(token, profile);
+        await storageMutex.runExclusive(async () => {
+          // In this order a crash cannot pair one user's token with another user's profile.
+          await storedProfile.deleteValue();
+          await tokenStore.setToken(token);
+          await storedProfile.writeValue(profile);
+          openSession(token, profile);
+        });
+        void get().revokePendingTokens();
       },
 
-      async updateProfile(profile) {
+      async refreshProfile() {
         const { session } = get();
-        if (session.status === "signedIn" && session.profile.userId === profile.userId) {
-          set({ session: { ...session, profile } });
-          await storedProfile.writeValue(profile);
+        if (session.status !== "signedIn") {
+          return;
+        }
+        const refreshNumber = ++startedRefreshCount;
+        try {
+          const profile = await readData(session.api.routes.GET("/me"));
+          await storageMutex.runExclusive(async () => {
+            if (isCurrentToken(session.token) && refreshNumber > appliedRefreshNumber) {
+              appliedRefreshNumber = refreshNumber;
+              set({ session: { ...session, profile } });
+              await storedProfile.writeValue(profile);
+            }
+          });
+        } catch {
+          // The next start, foregrounding or reconnection refreshes it again.
         }
       },
 
       async endSession(cause) {
-        set({ session: { status: "signedOut", cause } });
-        await Promise.all([storedProfile.deleteValue(), services.tokenStore.deleteToken()]);
+        const { session } = get();
+        const isSignedIn = session.status === "signedIn";
+        const email = isSignedIn && cause === "expired" ? session.profile.email : undefined;
+        await storageMutex.runExclusive(async () => {
+          await storedProfile.deleteValue();
+          if (isSignedIn && cause === "user") {
+            pendingTokens.add(session.token);
+          } else {
+            await tokenStore.deleteToken();
+          }
+          set({ session: { status: "signedOut", cause, email } });
+        });
+        void get().revokePendingTokens();
+      },
+
+      async revokePendingTokens() {
+        await Promise.allSettled([...pendingTokens].map(revokePendingToken));
       },
     };
   });
