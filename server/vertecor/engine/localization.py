@@ -1,0 +1,117 @@
+"""The second stage: precise landmarks from an ensemble, on jittered crops of the thorax."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vertecor.engine.anatomy import (
+    CARINA,
+    EDGE_COUNT,
+    EDGES,
+    PIXELS_PER_VERTEBRA,
+    THORAX_SIZE,
+    fit_thorax_crop,
+)
+from vertecor.engine.decoding import GrayImage
+from vertecor.engine.geometry import (
+    FloatArray,
+    build_resize_matrix,
+    build_similarity,
+    get_center,
+    get_segment_lengths,
+    transform_points,
+)
+from vertecor.engine.heatmaps import (
+    convert_to_probabilities,
+    locate_peak,
+    measure_spread,
+    trace_endplates,
+    trace_outline,
+)
+from vertecor.engine.networks import Network
+from vertecor.engine.preprocessing import sample_crops
+
+CROP_CENTER = get_center((THORAX_SIZE, THORAX_SIZE))
+OUTPUT_STRIDE = 2
+CELLS_PER_VERTEBRA = PIXELS_PER_VERTEBRA / OUTPUT_STRIDE
+ALIGNMENT_PASSES = 2
+# Shift in crop pixels, scale, and rotation in radians.
+JITTERS = [
+    build_similarity(CROP_CENTER, CROP_CENTER + np.array([x, y]), scale, angle)
+    for x, y, scale, angle in [
+        (0, 0, 1.0, 0.0),
+        (3, -2, 1.07, 0.05),
+        (-3, 2, 1.04, -0.06),
+        (2, 3, 0.95, -0.04),
+        (-2, -3, 0.98, 0.07),
+        (1, 1, 1.1, -0.01),
+        (-4, -1, 1.02, 0.03),
+        (4, 0, 0.93, 0.0),
+        (0, -4, 1.05, -0.08),
+        (-1, 4, 0.97, 0.09),
+        (5, 2, 1.01, -0.03),
+        (-2, 1, 1.08, 0.02),
+    ]
+]
+
+
+@dataclass(frozen=True)
+class Prediction:
+    """One network's reading of one crop."""
+
+    shape: FloatArray
+    edge_masses: FloatArray
+    heart_spreads: FloatArray
+    """Heatmap spread of the carina, the apex and the atrium, in vertebrae."""
+
+
+@dataclass(frozen=True)
+class Localization:
+    shape: FloatArray
+    predictions: list[Prediction]
+    crop: GrayImage
+
+
+def localize_landmarks(
+    networks: list[Network], image: GrayImage, keypoints: FloatArray
+) -> Localization:
+    """Refine the rough `keypoints` in an upright, rectified `image`."""
+    shape = keypoints
+    for index in range(ALIGNMENT_PASSES):
+        matrix = fit_thorax_crop(shape)
+        [crop] = sample_crops(image, [matrix], THORAX_SIZE)
+        shape = _predict_shape(networks[index % len(networks)], crop, matrix).shape
+    matrices = [jitter @ fit_thorax_crop(shape) for jitter in JITTERS]
+    crops = sample_crops(image, matrices, THORAX_SIZE)
+    predictions = [
+        _predict_shape(networks[index % len(networks)], crop, matrix)
+        for index, (crop, matrix) in enumerate(zip(crops, matrices, strict=True))
+    ]
+    shapes = np.array([prediction.shape for prediction in predictions])
+    return Localization(merge_shapes(shapes), predictions, crops[0])
+
+
+def merge_shapes(shapes: FloatArray) -> FloatArray:
+    """Return a robust mean of `shapes`, with the vertebrae numbered as most of them are."""
+    edges = shapes[:, EDGES]
+    disagreement = np.linalg.norm(edges[:, None] - edges, axis=-1).sum(axis=(1, 2))
+    medoid = edges[disagreement.argmin()]
+    all_edges = edges.reshape(-1, 2)
+    distances = np.linalg.norm(medoid[:, None] - all_edges, axis=-1)
+    is_match = distances <= 0.35 * np.median(get_segment_lengths(medoid))
+    merged_edges = is_match @ all_edges / is_match.sum(axis=1, keepdims=True)
+    trim_count = len(shapes) // 4
+    heart = np.sort(shapes[:, CARINA:], axis=0)[trim_count : len(shapes) - trim_count].mean(axis=0)
+    return np.vstack([merged_edges, heart])
+
+
+def _predict_shape(network: Network, crop: GrayImage, matrix: FloatArray) -> Prediction:
+    keypoint_logits, mask_logits = network.predict_crop(crop)
+    edge_maps, heart_maps = np.split(convert_to_probabilities(keypoint_logits), [EDGE_COUNT])
+    edges, edge_masses = trace_endplates(edge_maps, CELLS_PER_VERTEBRA)
+    heart_points = [locate_peak(heatmap, radius=6) for heatmap in heart_maps]
+    carina, apex, _ = heart_points
+    cells = np.vstack([edges, heart_points, trace_outline(mask_logits, carina, apex)])
+    cells_to_image = np.linalg.inv(matrix) @ build_resize_matrix(OUTPUT_STRIDE, OUTPUT_STRIDE)
+    spreads = np.array(list(map(measure_spread, heart_maps, heart_points))) / CELLS_PER_VERTEBRA
+    return Prediction(transform_points(cells_to_image, cells), edge_masses, spreads)

@@ -1,0 +1,34 @@
+"""The trained networks, as ONNX Runtime sessions."""
+
+import hashlib
+from pathlib import Path
+
+import numpy as np
+import onnxruntime
+
+from vertecor.engine.decoding import GrayImage
+from vertecor.engine.preprocessing import Tensor, normalize_crop
+
+WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
+
+
+class Network:
+    def __init__(self, path: Path, thread_count: int) -> None:
+        options = onnxruntime.SessionOptions()
+        options.intra_op_num_threads = thread_count
+        # Idle threads of one session would otherwise take the cores from the next one.
+        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+        self._session = onnxruntime.InferenceSession(path, options)
+
+    def predict_crop(self, crop: GrayImage) -> list[Tensor]:
+        """Return the network's outputs for one crop, without the batch axis."""
+        outputs = self._session.run(None, {"image": normalize_crop(crop)[None]})
+        return [np.asarray(output[0], np.float32) for output in outputs]
+
+
+def compute_model_version(directory: Path) -> str:
+    """Return a digest of the weights and the calibration in `directory`."""
+    digest = hashlib.sha256()
+    for path in sorted([*directory.glob("*.onnx"), *directory.glob("*.json")]):
+        digest.update(path.read_bytes())
+    return digest.hexdigest()[:12]
