@@ -51,7 +51,7 @@ describe("searchPatients", () => {
     });
   });
 
-  test("returns the warning reason of the latest study", async () => {
+  test("marks a latest study that has a warning", async () => {
     const { account } = await createSignedInDevice();
     const { id } = await account.patients.createPatient(buildPatientDetails());
     const analysis = buildAnalysis({ confidence: 0.3, reason: "glare" });
@@ -59,7 +59,17 @@ describe("searchPatients", () => {
 
     const [row] = await account.patients.searchPatients({ text: "", limit: 1, offset: 0 });
 
-    expect(row.warningReason).toBe("glare");
+    expect(row.hasWarning).toBe(true);
+  });
+
+  test("matches a breed by its alias", async () => {
+    const { account } = await createSignedInDevice();
+    await account.patients.createPatient(
+      buildPatientDetails({ name: "Pip", breed: "French Bulldog" }),
+    );
+    await account.patients.createPatient(buildPatientDetails({ name: "Otto", breed: "Bulldog" }));
+
+    expect(await searchNames(account, "frenchie")).toEqual(["Pip"]);
   });
 
   test("excludes the patients of another user on the device", async () => {

@@ -4,11 +4,16 @@ import { getNextTimestamp, type RecordStore } from "../../../core/database/recor
 import { buildDeletion } from "../../../core/database/statements";
 import { RecordDeletedError } from "../../../core/errors";
 import { normalizeText } from "../../../core/text";
+import { findBreed } from "../../breeds/domain/breed-names";
+import { hasWarning } from "../../measurements/domain/measurement";
 import type { Patient, PatientDetails, PatientSummary } from "../domain/patient";
 import { buildPatientUpsert, selectPatients } from "./patient-rows";
 
 export interface PatientSearch {
-  /** Each word must occur in the name, record number or breed, ignoring case and accents. */
+  /**
+   * Each word must occur in the name, record number or breed, ignoring case and accents.
+   * A breed's alias also matches the breed's name.
+   */
   text: string;
   limit: number;
   offset: number;
@@ -23,6 +28,10 @@ export interface PatientRepository {
   updatePatient(id: string, changes: Partial<PatientDetails>): Promise<Patient>;
   /** Also deletes the patient's measurements and image files. */
   deletePatient(id: string): Promise<void>;
+}
+
+interface SummaryRow extends Omit<PatientSummary, "hasWarning"> {
+  analysisJson: string | null;
 }
 
 const WORD_CONDITION =
@@ -57,23 +66,28 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
   return {
     getPatient,
 
-    searchPatients({ text, limit, offset }) {
+    async searchPatients({ text, limit, offset }) {
       const words = normalizeText(text).split(" ");
-      return database.queryRows<PatientSummary>(
+      const breed = findBreed(text);
+      const rows = await database.queryRows<SummaryRow>(
         `SELECT page.id, page.name, page.record_no AS recordNo, page.breed,
           latest.study_date AS lastStudyDate, latest.vhs, latest.vlas,
-          json_extract(latest.analysis_json, '$.reason') AS warningReason,
+          latest.analysis_json AS analysisJson,
           (SELECT images.id FROM measurements m JOIN images ON images.measurement_id = m.id
             WHERE m.patient_id = page.id ${LATEST_FIRST}) AS imageId
         FROM (
-          SELECT * FROM patients WHERE ${words.map(() => WORD_CONDITION).join(" AND ")}
+          SELECT * FROM patients WHERE ${words.map(() => WORD_CONDITION).join(" AND ")} OR breed = ?
           ORDER BY normalized_name, id LIMIT ? OFFSET ?
         ) page
         LEFT JOIN measurements latest
           ON latest.id = (SELECT m.id FROM measurements m WHERE m.patient_id = page.id ${LATEST_FIRST})
         ORDER BY page.normalized_name, page.id`,
-        [...words, limit, offset],
+        [...words, breed, limit, offset],
       );
+      return rows.map(({ analysisJson, ...columns }) => ({
+        ...columns,
+        hasWarning: analysisJson !== null && hasWarning(JSON.parse(analysisJson)),
+      }));
     },
 
     findByRecordNo: (recordNo) =>

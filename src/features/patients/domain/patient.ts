@@ -34,7 +34,17 @@ export interface PatientSummary extends Pick<Patient, "id" | "name" | "recordNo"
   lastStudyDate: CalendarDate | null;
   vhs: number | null;
   vlas: number | null;
-  /** The latest study's `Analysis.reason`, which is set when its result carries a warning. */
-  warningReason: string | null;
+  /** Whether the latest study's result carries a warning. */
+  hasWarning: boolean;
   imageId: string | null;
+}
+
+export const PATIENT_PAGE_SIZE = 50;
+
+/** Formats as "#A-17 · Beagle", which tells two dogs of one name apart. Empty without either. */
+export function formatIdentifiers({
+  recordNo,
+  breed,
+}: Pick<Patient, "recordNo" | "breed">): string {
+  return [recordNo && `#${recordNo.replace(/^#/, "")}`, breed].filter(Boolean).join(" · ");
 }

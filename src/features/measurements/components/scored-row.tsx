@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "../../../components/app-text";
+import { space } from "../../../theme/tokens";
+import { formatScore, SCORE_KINDS, SCORES, type ScoreKind } from "../domain/scores";
+
+/** At a font scale of 1. With less room for the text, the scores wrap below it. */
+const MIN_TEXT_WIDTH = 100;
+
+interface ScoredRowProps {
+  picture: ReactNode;
+  /** Null omits the score columns. */
+  scores: Record<ScoreKind, number | null> | null;
+  children: ReactNode;
+}
+
+/** The layout of a list row: a picture, text, and VHS and VLAS in columns that align across rows. */
+export function ScoredRow({ picture, scores, children }: ScoredRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {picture}
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>{children}</View>
+        {scores && (
+          <View style={styles.scores}>
+            {SCORE_KINDS.map((kind) => (
+              <View key={kind} style={styles.score}>
+                <AppText variant="caption" color="mutedText">
+                  {SCORES[kind].label}
+                </AppText>
+                <AppText variant="number">{formatScore(scores[kind])}</AppText>
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Returns the scores that exist, for a screen reader: `["VHS 10.4", "VLAS 2.1"]`. */
+export function describeScores(scores: Record<ScoreKind, number | null>): string[] {
+  return SCORE_KINDS.filter((kind) => scores[kind] !== null).map(
+    (kind) => `${SCORES[kind].label} ${formatScore(scores[kind])}`,
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.md },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  scores: { flexDirection: "row", gap: space.md },
+  score: { minWidth: 32, alignItems: "flex-end" },
+});
