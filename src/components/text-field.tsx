@@ -54,18 +54,21 @@ export function TextField({
 export interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
+  /** Other fields whose errors depend on this one's value. */
+  revalidatedFields?: FieldPath<Input>[];
 }
 
 /** A `TextField` bound to the react-hook-form field `name`. */
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  revalidatedFields,
   ...fieldProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: revalidatedFields } });
   return (
     <TextField
       ref={ref}

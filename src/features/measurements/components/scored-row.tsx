@@ -39,13 +39,6 @@ export function ScoredRow({ picture, scores, children }: ScoredRowProps): ReactE
   );
 }
 
-/** Returns the scores that exist, for a screen reader: `["VHS 10.4", "VLAS 2.1"]`. */
-export function describeScores(scores: Record<ScoreKind, number | null>): string[] {
-  return SCORE_KINDS.filter((kind) => scores[kind] !== null).map(
-    (kind) => `${SCORES[kind].label} ${formatScore(scores[kind])}`,
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.md },
   content: {

@@ -6,7 +6,8 @@ import { Tag } from "../../../components/tag";
 import { formatCalendarDate } from "../../../core/calendar-date";
 import { space } from "../../../theme/tokens";
 import { hasWarning, type Measurement } from "../domain/measurement";
-import { describeScores, ScoredRow } from "./scored-row";
+import { describeScores } from "../domain/scores";
+import { ScoredRow } from "./scored-row";
 import { StudyThumbnail } from "./study-thumbnail";
 
 /** The content of a dated row. The pressable around it takes `describeStudy` as its label. */

@@ -28,10 +28,10 @@ export function PatientPicker({
   // The steps share one modal, because iOS cannot dismiss one and present another at once.
   const [step, setStep] = useState<"choosing" | "creating" | "confirmingDiscard">("choosing");
   const [searchText, setSearchText] = useState("");
-  const form = usePatientForm({ patient: null, onSaved: (patient) => onSelect(patient.id) });
+  const form = usePatientForm(null, onSelect);
 
   function openForm(): void {
-    form.resetValues(toFormValues({ name: searchText.trim() }));
+    form.reset(toFormValues({ name: searchText.trim() }));
     setStep("creating");
   }
 
@@ -62,8 +62,8 @@ export function PatientPicker({
       <View style={styles.footer}>
         {step === "creating" ? (
           <>
-            <ErrorNotice error={form.saveError} />
-            <Button label="Create patient" isBusy={form.isSaving} onPress={form.submitForm} />
+            <ErrorNotice error={form.error} />
+            <Button label="Create patient" isBusy={form.isSubmitting} onPress={form.submitForm} />
           </>
         ) : (
           <Notice tone="warning" message="This patient has not been saved.">

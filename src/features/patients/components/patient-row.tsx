@@ -6,8 +6,9 @@ import { PressableCard } from "../../../components/card";
 import { Tag } from "../../../components/tag";
 import { formatCalendarDate } from "../../../core/calendar-date";
 import { space } from "../../../theme/tokens";
-import { describeScores, ScoredRow } from "../../measurements/components/scored-row";
+import { ScoredRow } from "../../measurements/components/scored-row";
 import { StudyThumbnail } from "../../measurements/components/study-thumbnail";
+import { describeScores } from "../../measurements/domain/scores";
 import { formatIdentifiers, type PatientSummary } from "../domain/patient";
 import { PatientInitial } from "./patient-initial";
 

@@ -120,14 +120,15 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
 
     deletePatient: (id) =>
       store.runExclusive(async () => {
-        const references = [
-          ...(await listQueuedMeasurements(id)),
-          { kind: "patient", id } as const,
-        ];
+        const patient: RecordReference = { kind: "patient", id };
+        const measurements = await listQueuedMeasurements(id);
         const deletedAt = store.getCurrentTime().toISOString();
         await store.commitLocalChange(
-          references,
-          references.flatMap((reference) => buildDeletion(reference, deletedAt)),
+          [...measurements, patient],
+          [
+            ...measurements.flatMap((each) => buildDeletion(each, deletedAt, { isCascade: true })),
+            ...buildDeletion(patient, deletedAt),
+          ],
         );
       }),
   };

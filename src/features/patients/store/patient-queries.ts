@@ -9,11 +9,11 @@ import { RECORDS_QUERY_KEY, useAccount } from "../../../account/account-context"
 import { PATIENT_PAGE_SIZE, type Patient, type PatientSummary } from "../domain/patient";
 
 /** `data` is null when the patient does not exist. */
-export function usePatient(patientId: string): UseQueryResult<Patient | null> {
+export function usePatient(patientId: string | null): UseQueryResult<Patient | null> {
   const { patients } = useAccount();
   return useQuery({
     queryKey: [RECORDS_QUERY_KEY, "patient", patientId],
-    queryFn: () => patients.getPatient(patientId),
+    queryFn: () => (patientId === null ? null : patients.getPatient(patientId)),
   });
 }
 

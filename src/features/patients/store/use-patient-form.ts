@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, type UseFormReturn } from "react-hook-form";
 import { useAccount } from "../../../account/account-context";
-import { useFormSave, type SavableForm } from "../../../core/use-form-save";
+import { useFormSubmission, type FormSubmission } from "../../../core/use-form-submission";
 import type { Patient, PatientDetails } from "../domain/patient";
 import {
   getChangedDetails,
@@ -11,15 +11,17 @@ import {
   type PatientFormValues,
 } from "../domain/patient-form";
 
-export type PatientForm = SavableForm<PatientFormValues, PatientDetails>;
+type Form = UseFormReturn<PatientFormValues, unknown, PatientDetails>;
 
-interface PatientFormOptions {
-  /** Null creates a patient. */
-  patient: Patient | null;
-  onSaved: (patient: Patient) => void;
+export interface PatientForm extends FormSubmission, Pick<Form, "control" | "setFocus" | "reset"> {
+  hasChanges: boolean;
 }
 
-export function usePatientForm({ patient, onSaved }: PatientFormOptions): PatientForm {
+/** Edits `patient`, or creates a patient when it is null. */
+export function usePatientForm(
+  patient: Patient | null,
+  onSaved: (patientId: string) => void,
+): PatientForm {
   const { patients } = useAccount();
   // Only edited fields are written, so a change that syncs while the form is open survives.
   const [original] = useState(patient);
@@ -27,13 +29,14 @@ export function usePatientForm({ patient, onSaved }: PatientFormOptions): Patien
     resolver: zodResolver(patientFormSchema),
     defaultValues: toFormValues(original ?? {}),
   });
+  const submission = useFormSubmission(form, async (details) => {
+    const saved =
+      original === null
+        ? await patients.createPatient(details)
+        : await patients.updatePatient(original.id, getChangedDetails(original, details));
+    onSaved(saved.id);
+  });
 
-  function savePatient(details: PatientDetails): Promise<Patient> {
-    if (original === null) {
-      return patients.createPatient(details);
-    }
-    return patients.updatePatient(original.id, getChangedDetails(original, details));
-  }
-
-  return useFormSave(form, savePatient, onSaved);
+  const { control, setFocus, reset } = form;
+  return { ...submission, control, setFocus, reset, hasChanges: form.formState.isDirty };
 }

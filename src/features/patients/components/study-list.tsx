@@ -1,0 +1,57 @@
+import Rows2 from "lucide-react-native/icons/rows-2";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../../components/button";
+import { PressableCard } from "../../../components/card";
+import { Section } from "../../../components/section";
+import { useMainNavigation } from "../../../navigation/routes";
+import { space } from "../../../theme/tokens";
+import { describeStudy, StudySummary } from "../../measurements/components/study-summary";
+import type { Measurement } from "../../measurements/domain/measurement";
+import { CollapsibleRows } from "./collapsible-rows";
+
+interface StudyListProps {
+  patientId: string;
+  /** Newest first. */
+  studies: Measurement[];
+}
+
+export function StudyList({ patientId, studies }: StudyListProps): ReactElement {
+  const navigation = useMainNavigation();
+  const canCompare = studies.filter((study) => study.image !== null).length >= 2;
+  return (
+    <Section
+      title="Studies"
+      action={
+        canCompare && (
+          <Button
+            label="Compare"
+            icon={Rows2}
+            variant="plain"
+            isCompact
+            onPress={() => navigation.navigate("CompareStudies", { patientId })}
+          />
+        )
+      }
+    >
+      <CollapsibleRows
+        rows={studies.map((study) => (
+          <PressableCard
+            key={study.id}
+            label={describeStudy(study)}
+            onPress={() => navigation.navigate("Study", { measurementId: study.id })}
+            style={styles.card}
+          >
+            <StudySummary measurement={study} />
+          </PressableCard>
+        ))}
+        expandLabel={`Show all ${studies.length} studies`}
+        collapseLabel="Show recent studies"
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+});
