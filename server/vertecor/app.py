@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from vertecor.analysis.router import router as analysis_router
 from vertecor.auth.router import router as auth_router
@@ -31,21 +32,21 @@ ROUTERS = (
 
 
 def create_app(resources: Resources) -> FastAPI:
-    app = _declare_app()
+    app = declare_app()
     app.state.resources = resources
     return app
 
 
 def render_openapi() -> str:
-    return json.dumps(_declare_app().openapi(), indent=2, ensure_ascii=False) + "\n"
+    return json.dumps(declare_app().openapi(), indent=2, ensure_ascii=False) + "\n"
 
 
-def _declare_app() -> FastAPI:
+def declare_app() -> FastAPI:
+    """Return the routes and middleware. Serving them needs `app.state.resources`."""
     app = FastAPI(
         title="Vertecor",
         version=version("vertecor"),
         lifespan=_run_listener,
-        max_body_size=MAX_JSON_BODY_BYTES,
         docs_url=None,
         redoc_url=None,
         redirect_slashes=False,
@@ -55,6 +56,8 @@ def _declare_app() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     add_error_handlers(app)
+    # Innermost first. FastAPI's own `max_body_size` would answer outside JsonErrorMiddleware.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(JsonErrorMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(AccessLogMiddleware)

@@ -90,7 +90,7 @@ def _discard_inherited_connections() -> None:
         entry.info["process_id"] = os.getpid()
 
     @event.listens_for(Pool, "checkout")
-    def check_process(_: object, entry: ConnectionPoolEntry, proxy: Any) -> None:  # noqa: ANN401
+    def check_process(_: object, entry: Any, proxy: Any) -> None:  # noqa: ANN401
         if entry.info["process_id"] != os.getpid():
             entry.dbapi_connection = proxy.dbapi_connection = None
             raise DisconnectionError("The connection belongs to the parent process")
