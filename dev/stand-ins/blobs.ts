@@ -1,4 +1,4 @@
-import type { SourceImage } from "../../src/core/services/media";
+import type { Size, SourceImage } from "../../src/core/services/media";
 
 const JPEG_QUALITY = 0.92;
 
@@ -15,8 +15,15 @@ export function encodeBase64(blob: Blob): Promise<string> {
   });
 }
 
-export async function encodeJpeg(canvas: HTMLCanvasElement): Promise<SourceImage> {
-  const { width, height } = canvas;
+/** Encodes `source`, scaled to the given size, as a temporary JPEG file. */
+export async function encodeJpeg(
+  source: CanvasImageSource,
+  { width, height }: Size,
+): Promise<SourceImage> {
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  const context = canvas.getContext("2d")!;
+  context.imageSmoothingQuality = "high";
+  context.drawImage(source, 0, 0, width, height);
   const blob = await new Promise<Blob | null>((resolve) =>
     canvas.toBlob(resolve, "image/jpeg", JPEG_QUALITY),
   );

@@ -8,11 +8,7 @@ const SAMPLE_URL = "/small-heart.jpg";
 
 async function copyImage(image: HTMLImageElement): Promise<SourceImage> {
   await image.decode();
-  const canvas = document.createElement("canvas");
-  canvas.width = image.naturalWidth;
-  canvas.height = image.naturalHeight;
-  canvas.getContext("2d")!.drawImage(image, 0, 0);
-  return encodeJpeg(canvas);
+  return encodeJpeg(image, { width: image.naturalWidth, height: image.naturalHeight });
 }
 
 /** A camera that points at a synthetic radiograph in a dark room. */

@@ -31,13 +31,16 @@ function rotateClockwise(cropper: CropperRef): void {
 }
 
 async function exportSelection(cropper: CropperRef, maxSide: number): Promise<CroppedImage> {
-  const canvas = cropper.getCanvas({ maxWidth: maxSide, maxHeight: maxSide });
+  const canvas = cropper.getCanvas();
   const selection = cropper.getCoordinates();
   if (!canvas || !selection) {
     throw new Error("exportSelection was called before the cropper loaded its image");
   }
   const { left, top, width, height } = selection;
-  return { ...(await encodeJpeg(canvas)), cropRectangle: { x: left, y: top, width, height } };
+  // The cropper truncates fractional sizes, which can put an image one pixel under the minimum.
+  const scale = Math.min(1, maxSide / Math.max(width, height));
+  const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+  return { ...(await encodeJpeg(canvas, size)), cropRectangle: { x: left, y: top, width, height } };
 }
 
 function CropScreen({ source, maxSide, onClose }: CropScreenProps): ReactElement {

@@ -91,6 +91,6 @@ export async function signIn(
     },
   );
   await restartApp(page);
-  await page.getByRole("heading", { name: "Patients", exact: true }).waitFor();
+  await page.getByRole("heading", { name: "Patients", exact: true }).first().waitFor();
   return patientIds;
 }
