@@ -1,6 +1,7 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { formatCalendarDate, getToday, type CalendarDate } from "../core/calendar-date";
 import { useServices } from "../core/services/services";
@@ -61,6 +62,29 @@ export function DateField({
         />
       )}
     </FieldFrame>
+  );
+}
+
+interface FormDateFieldProps<Input extends FieldValues, Output> extends FieldFrameProps {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+/** A `DateField` bound to the react-hook-form field `name`. An optional date clears to null. */
+export function FormDateField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...frameProps
+}: FormDateFieldProps<Input, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateField
+      value={field.value}
+      onChange={field.onChange}
+      onClear={frameProps.isOptional ? () => field.onChange(null) : undefined}
+      error={fieldState.error?.message}
+      {...frameProps}
+    />
   );
 }
 

@@ -8,13 +8,20 @@ import { IconButton } from "./icon-button";
 
 export interface TopBarProps {
   title: string;
+  subtitle?: string;
   /** Without it the bar belongs to a tab's root screen and shows a large title. */
   onBack?: () => void;
   action?: ReactNode;
   isDark?: boolean;
 }
 
-export function TopBar({ title, onBack, action, isDark = false }: TopBarProps): ReactElement {
+export function TopBar({
+  title,
+  subtitle,
+  onBack,
+  action,
+  isDark = false,
+}: TopBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[{ paddingTop: insets.top }, onBack && !isDark && styles.outlined]}>
@@ -27,16 +34,27 @@ export function TopBar({ title, onBack, action, isDark = false }: TopBarProps): 
             variant={isDark ? "onDark" : "plain"}
           />
         )}
-        <AppText
-          role="heading"
-          variant={onBack ? "heading" : "title"}
-          color={isDark ? "onDark" : "text"}
-          align={onBack ? "center" : "left"}
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText
+            role="heading"
+            variant={onBack ? "heading" : "title"}
+            color={isDark ? "onDark" : "text"}
+            align={onBack ? "center" : "left"}
+            numberOfLines={1}
+          >
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText
+              variant="caption"
+              color={isDark ? "secondaryOnDark" : "secondaryText"}
+              align="center"
+              numberOfLines={1}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
         <View style={styles.action}>{action}</View>
       </View>
     </View>

@@ -3,7 +3,22 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
-import type { StudyImage } from "../features/measurements/domain/measurement";
+import type { ValidatedInvite } from "../features/auth/domain/auth-forms";
+import type { Measurement, StudyImage } from "../features/measurements/domain/measurement";
+
+/** The screens of a signed-out user. */
+export type AuthRoutes = {
+  Join: undefined;
+  CreateAccount: { invite: ValidatedInvite };
+  SignIn: { invite: ValidatedInvite; email: string } | undefined;
+  ForgotPassword: { invite?: ValidatedInvite; email: string };
+  ResetPassword: { invite?: ValidatedInvite; email: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<
+  AuthRoutes,
+  Name
+>;
 
 export type TabRoutes = {
   Patients: undefined;
@@ -19,7 +34,15 @@ export type MainRoutes = {
   PatientDetail: { patientId: string };
   ManualEntry: { patientId: string };
 
+  /** Without parameters it returns to the open Capture screen. */
+  CaptureTips: { patientId: string | null } | undefined;
+  /** `replacedCaptureId` is discarded once the new image is stored. */
+  Capture: { patientId: string | null; replacedCaptureId?: string };
+  Analysis: { captureId: string };
+  SaveResult: { captureId: string; patientId: string };
+
   Study: { measurementId: string };
+  StudyEditor: { study: Measurement };
   Viewer: { image: StudyImage };
   CompareStudies: { patientId: string };
 
@@ -27,6 +50,9 @@ export type MainRoutes = {
 
   ReportProblem: { result?: ReportedResult } | undefined;
   AboutModel: undefined;
+  Invites: undefined;
+  Members: undefined;
+  DeleteAccount: undefined;
 };
 
 /** The result that "This looks wrong" refers to. It holds no patient data. */

@@ -5,11 +5,11 @@ import { useServices } from "../../../core/services/services";
 import type { Measurement } from "../domain/measurement";
 
 /** Newest study first. */
-export function useMeasurements(patientId: string): UseQueryResult<Measurement[]> {
+export function useMeasurements(patientId: string | null): UseQueryResult<Measurement[]> {
   const { measurements } = useAccount();
   return useQuery({
     queryKey: [RECORDS_QUERY_KEY, "measurements", patientId],
-    queryFn: () => measurements.listMeasurements(patientId),
+    queryFn: () => (patientId === null ? [] : measurements.listMeasurements(patientId)),
   });
 }
 
