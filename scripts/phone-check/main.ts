@@ -41,6 +41,7 @@ function buildBundle(platform: Platform, bundlePath: string): string[] {
     // The native builds also pass Hermes an unminified bundle.
     ...["--dev", "false", "--minify", "false"],
     ...["--bundle-output", bundlePath, "--sourcemap-output", `${bundlePath}.map`],
+    ...["--assets-dest", `${OUTPUT_DIRECTORY}/assets-${platform}`],
   ]);
   assert(readFileSync(bundlePath, "utf8").includes(API_URL), `${bundlePath} lacks ${API_URL}`);
   // Metro's virtual modules, such as its prelude, have no absolute path or no file.

@@ -15,6 +15,7 @@ async function capturePhoto(photoOutput: CameraPhotoOutput): Promise<SourceImage
   return { uri, width, height };
 }
 
+/** Zoom stays off, because the engine assumes the focal length of an unzoomed main camera. */
 export function CameraView({ ref, isActive, onUnavailable }: CameraViewProps): ReactElement {
   const photoOutput = usePhotoOutput({ containerFormat: "jpeg", quality: JPEG_QUALITY });
   useImperativeHandle(
@@ -31,7 +32,6 @@ export function CameraView({ ref, isActive, onUnavailable }: CameraViewProps): R
       isActive={isActive}
       resizeMode="cover"
       enableNativeTapToFocusGesture
-      enableNativeZoomGesture
       onError={() => onUnavailable()}
     />
   );
