@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { AccountProvider } from "../account/account-provider";
 import { QueryProvider } from "../core/query-provider";
 import { useSessionStore } from "../features/auth/store/session-context";
+import { CaptureProvider } from "../features/capture/store/capture-provider";
+import { SyncProvider } from "../features/sync/store/sync-provider";
 import { palette } from "../theme/tokens";
 import { AuthNavigator } from "./auth-navigator";
 import { MainNavigator } from "./main-navigator";
@@ -21,7 +23,7 @@ export function SessionRoot(): ReactElement | null {
   }
   if (session.status === "signedOut") {
     return (
-      <QueryProvider>
+      <QueryProvider key={session.cause}>
         <NavigationContainer theme={NAVIGATION_THEME}>
           <AuthNavigator />
         </NavigationContainer>
@@ -31,9 +33,13 @@ export function SessionRoot(): ReactElement | null {
   return (
     <QueryProvider key={session.token}>
       <AccountProvider session={session}>
-        <NavigationContainer theme={NAVIGATION_THEME}>
-          <MainNavigator />
-        </NavigationContainer>
+        <SyncProvider>
+          <NavigationContainer theme={NAVIGATION_THEME}>
+            <CaptureProvider>
+              <MainNavigator />
+            </CaptureProvider>
+          </NavigationContainer>
+        </SyncProvider>
       </AccountProvider>
     </QueryProvider>
   );

@@ -1,0 +1,46 @@
+import { TimeoutError } from "../../../core/errors";
+import type { AnalysisClient } from "../data/analysis-client";
+import type { DraftRepository } from "../data/draft-repository";
+import type { Capture } from "../domain/capture";
+import type { AttemptEvent } from "../domain/capture-reducer";
+import { classifyFailure } from "../domain/failure";
+
+export const ANALYSIS_TIMEOUT_MS = 30_000;
+
+interface Attempt {
+  capture: Capture;
+  controller: AbortController;
+  emitEvent(event: AttemptEvent): void;
+}
+
+/** Runs one attempt to its "completed" or "failed" event. Never rejects. */
+export async function runAttempt(
+  { capture, controller, emitEvent }: Attempt,
+  client: AnalysisClient,
+  drafts: DraftRepository,
+): Promise<void> {
+  let hasTimedOut = false;
+  const timer = setTimeout(() => {
+    hasTimedOut = true;
+    controller.abort();
+  }, ANALYSIS_TIMEOUT_MS);
+
+  try {
+    const outcome = await client.fetchOutcome(capture, {
+      signal: controller.signal,
+      onProgress: (progress) => emitEvent({ type: "progressed", progress }),
+      onJobCreated: (jobId) => emitEvent({ type: "jobCreated", jobId }),
+    });
+    // The server keeps its copy until the device's copy is stored.
+    await drafts.updateDraft({ ...capture, phase: outcome });
+    emitEvent({ type: "completed", outcome });
+    if (outcome.name === "measured") {
+      void client.releaseJob(outcome.result.analysis.jobId);
+    }
+  } catch (error) {
+    const cause = hasTimedOut ? new TimeoutError(`No outcome in ${ANALYSIS_TIMEOUT_MS} ms`) : error;
+    emitEvent({ type: "failed", failure: classifyFailure(cause) });
+  } finally {
+    clearTimeout(timer);
+  }
+}
