@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -6,15 +6,17 @@ import { ToastProvider } from "./components/toast";
 import { ServicesContext, type Services } from "./core/services/services";
 import { SessionStoreContext } from "./features/auth/store/session-context";
 import { createSessionStore } from "./features/auth/store/session-store";
+import { useSessionLifecycle } from "./features/auth/store/use-session-lifecycle";
+import { useScheduledErasures } from "./features/settings/store/account-deletion";
+import { CrashBoundary } from "./navigation/crash-boundary";
 import { SessionRoot } from "./navigation/session-root";
 import { palette } from "./theme/tokens";
 
 export function App({ services }: { services: Services }): ReactElement {
   const [sessionStore] = useState(() => createSessionStore(services));
 
-  useEffect(() => {
-    void sessionStore.getState().restoreSession();
-  }, [sessionStore]);
+  useSessionLifecycle(sessionStore, services.network);
+  useScheduledErasures(services);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -22,7 +24,9 @@ export function App({ services }: { services: Services }): ReactElement {
         <ServicesContext value={services}>
           <SessionStoreContext value={sessionStore}>
             <ToastProvider>
-              <SessionRoot />
+              <CrashBoundary>
+                <SessionRoot />
+              </CrashBoundary>
             </ToastProvider>
           </SessionStoreContext>
         </ServicesContext>

@@ -23,12 +23,16 @@ export interface RecordStore {
   close(): Promise<void>;
 }
 
+export function getDatabaseName(accountKey: string): string {
+  return `${accountKey}.sqlite`;
+}
+
 export async function openRecordStore(
   services: Pick<Services, "openDatabase" | "keyValueStore" | "files">,
   accountKey: string,
   getCurrentTime: () => Date = () => new Date(),
 ): Promise<RecordStore> {
-  const database = await services.openDatabase(`${accountKey}.sqlite`);
+  const database = await services.openDatabase(getDatabaseName(accountKey));
   const queue = createChangeQueue(services.keyValueStore, accountKey);
   const mutex = new Mutex();
   const listeners = new Set<(origin: ChangeOrigin) => void>();

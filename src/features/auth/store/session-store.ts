@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand";
+import { getAccountKey } from "../../../account/account";
 import { createApiClient, readData, type ApiClient } from "../../../core/api/api-client";
 import type { Profile } from "../../../core/api/types";
 import type { Services } from "../../../core/services/services";
@@ -29,6 +30,8 @@ export interface SessionState {
   /** Opens the stored session without the network. */
   restoreSession(): Promise<void>;
   startSession(token: string, profile: Profile): Promise<void>;
+  /** Ignores a `profile` of anyone but the signed-in user. */
+  updateProfile(profile: Profile): Promise<void>;
   /** Reloads the signed-in user's profile. On failure it resolves and keeps the cached one. */
   refreshProfile(): Promise<void>;
   /** Works offline. The account's records stay on the device. */
@@ -46,8 +49,8 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
   const storedProfile = createStoredProfile(services.keyValueStore);
   const storageMutex = new Mutex();
   const pendingTokens = new Set<string>();
-  let startedRefreshCount = 0;
-  let appliedRefreshNumber = 0;
+  let lastSequenceNumber = 0;
+  let appliedSequenceNumber = 0;
 
   return createStore<SessionState>((set, get) => {
     function isCurrentToken(token: string): boolean {
@@ -67,6 +70,21 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         },
       });
       set({ session: { status: "signedIn", token, profile, api } });
+    }
+
+    /** `sequenceNumber` keeps a slow response from replacing a newer profile. */
+    function applyProfile(profile: Profile, sequenceNumber: number): Promise<void> {
+      return storageMutex.runExclusive(async () => {
+        const { session } = get();
+        const isSameAccount =
+          session.status === "signedIn" &&
+          getAccountKey(session.profile) === getAccountKey(profile);
+        if (isSameAccount && sequenceNumber > appliedSequenceNumber) {
+          appliedSequenceNumber = sequenceNumber;
+          set({ session: { ...session, profile } });
+          await storedProfile.writeValue(profile);
+        }
+      });
     }
 
     async function revokePendingToken(token: string): Promise<void> {
@@ -108,31 +126,29 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         void get().revokePendingTokens();
       },
 
+      updateProfile: (profile) => applyProfile(profile, ++lastSequenceNumber),
+
       async refreshProfile() {
         const { session } = get();
         if (session.status !== "signedIn") {
           return;
         }
-        const refreshNumber = ++startedRefreshCount;
+        const sequenceNumber = ++lastSequenceNumber;
         try {
-          const profile = await readData(session.api.routes.GET("/me"));
-          await storageMutex.runExclusive(async () => {
-            if (isCurrentToken(session.token) && refreshNumber > appliedRefreshNumber) {
-              appliedRefreshNumber = refreshNumber;
-              set({ session: { ...session, profile } });
-              await storedProfile.writeValue(profile);
-            }
-          });
+          await applyProfile(await readData(session.api.routes.GET("/me")), sequenceNumber);
         } catch {
           // The next start, foregrounding or reconnection refreshes it again.
         }
       },
 
       async endSession(cause) {
-        const { session } = get();
-        const isSignedIn = session.status === "signedIn";
-        const email = isSignedIn && cause === "expired" ? session.profile.email : undefined;
         await storageMutex.runExclusive(async () => {
+          const { session } = get();
+          const isSignedIn = session.status === "signedIn";
+          if (!isSignedIn && cause === "expired") {
+            return;
+          }
+          const email = isSignedIn && cause === "expired" ? session.profile.email : undefined;
           await storedProfile.deleteValue();
           if (isSignedIn && cause === "user") {
             pendingTokens.add(session.token);
