@@ -17,7 +17,7 @@ import { PatientLoader } from "../../patients/components/patient-loader";
 import { ProLockedView } from "../../patients/components/pro-locked-view";
 import type { Patient } from "../../patients/domain/patient";
 import { formatScoreRange } from "../domain/manual-entry-form";
-import { useManualEntryForm } from "../store/use-manual-entry-form";
+import { useManualEntryForm, useManualEntrySubmission } from "../store/use-manual-entry-form";
 
 const TITLE = "Manual entry";
 
@@ -42,10 +42,13 @@ export function ManualEntryScreen({
 function ManualEntryEditor({ patient }: { patient: Patient }): ReactElement {
   const navigation = useMainNavigation();
   const showToast = useShowToast();
-  const { form, submitForm, isSubmitting, error } = useManualEntryForm(patient.id, () =>
-    exitAfterSave(),
-  );
+  const form = useManualEntryForm();
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, isSubmitting, error } = useManualEntrySubmission(
+    form,
+    patient.id,
+    exitAfterSave,
+  );
 
   function exitAfterSave(): void {
     guard.allowExit();

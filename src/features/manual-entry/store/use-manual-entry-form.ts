@@ -11,19 +11,24 @@ import {
   type ManualEntryValues,
 } from "../domain/manual-entry-form";
 
-interface ManualEntryForm extends FormSubmission {
-  form: UseFormReturn<ManualEntryValues, unknown, ManualEntry>;
-}
+type ManualEntryForm = UseFormReturn<ManualEntryValues, unknown, ManualEntry>;
 
-export function useManualEntryForm(patientId: string, onSaved: () => void): ManualEntryForm {
-  const { measurements } = useAccount();
-  // One id per form, so that a repeated submission cannot add a second entry.
-  const [id] = useState(() => createUuid());
-  const form = useForm({
+export function useManualEntryForm(): ManualEntryForm {
+  return useForm({
     resolver: zodResolver(manualEntrySchema),
     defaultValues: { studyDate: getToday(), vhs: "", vlas: "", note: "" },
   });
-  const submission = useFormSubmission(form, async (entry) => {
+}
+
+export function useManualEntrySubmission(
+  form: ManualEntryForm,
+  patientId: string,
+  onSaved: () => void,
+): FormSubmission {
+  const { measurements } = useAccount();
+  // One id per form, so that a repeated submission cannot add a second entry.
+  const [id] = useState(() => createUuid());
+  return useFormSubmission(form, async (entry) => {
     await measurements.createMeasurement({
       ...entry,
       id,
@@ -34,5 +39,4 @@ export function useManualEntryForm(patientId: string, onSaved: () => void): Manu
     });
     onSaved();
   });
-  return { ...submission, form };
 }

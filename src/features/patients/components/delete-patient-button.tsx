@@ -13,7 +13,10 @@ interface DeletePatientButtonProps {
   onDeleted: () => void;
 }
 
-export function DeletePatientButton({ patient, onDeleted }: DeletePatientButtonProps): ReactElement {
+export function DeletePatientButton({
+  patient,
+  onDeleted,
+}: DeletePatientButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const studyCount = useMeasurements(patient.id).data?.length;
   const deletion = usePatientDeletion(onDeleted);

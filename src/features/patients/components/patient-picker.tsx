@@ -6,7 +6,7 @@ import { Button } from "../../../components/button";
 import { ErrorNotice, Notice } from "../../../components/notice";
 import { palette, space } from "../../../theme/tokens";
 import { toFormValues } from "../domain/patient-form";
-import { usePatientForm } from "../store/use-patient-form";
+import { usePatientForm, usePatientSubmission } from "../store/use-patient-form";
 import { PatientFields } from "./patient-fields";
 import { PatientList } from "./patient-list";
 
@@ -28,7 +28,9 @@ export function PatientPicker({
   // The steps share one modal, because iOS cannot dismiss one and present another at once.
   const [step, setStep] = useState<"choosing" | "creating" | "confirmingDiscard">("choosing");
   const [searchText, setSearchText] = useState("");
-  const form = usePatientForm(null, onSelect);
+  const form = usePatientForm(null);
+  const { isDirty } = form.formState;
+  const { submitForm, isSubmitting, error } = usePatientSubmission(form, null, onSelect);
 
   function openForm(): void {
     form.reset(toFormValues({ name: searchText.trim() }));
@@ -36,7 +38,7 @@ export function PatientPicker({
   }
 
   function leaveForm(): void {
-    setStep(form.hasChanges ? "confirmingDiscard" : "choosing");
+    setStep(isDirty ? "confirmingDiscard" : "choosing");
   }
 
   if (step === "choosing") {
@@ -62,8 +64,8 @@ export function PatientPicker({
       <View style={styles.footer}>
         {step === "creating" ? (
           <>
-            <ErrorNotice error={form.error} />
-            <Button label="Create patient" isBusy={form.isSubmitting} onPress={form.submitForm} />
+            <ErrorNotice error={error} />
+            <Button label="Create patient" isBusy={isSubmitting} onPress={submitForm} />
           </>
         ) : (
           <Notice tone="warning" message="This patient has not been saved.">

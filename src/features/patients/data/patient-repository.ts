@@ -35,7 +35,7 @@ interface SummaryRow extends Omit<PatientSummary, "hasWarning"> {
 }
 
 const WORD_CONDITION =
-  "instr(normalized_name || ' ' || normalized_record_no || ' ' || normalized_breed, ?) > 0";
+  "(instr(normalized_name, ?) OR instr(normalized_record_no, ?) OR instr(normalized_breed, ?))";
 const LATEST_FIRST = "ORDER BY m.study_date DESC, m.created_at DESC, m.id DESC LIMIT 1";
 
 export function createPatientRepository(store: RecordStore, userId: string): PatientRepository {
@@ -70,19 +70,26 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
       const words = normalizeText(text).split(" ");
       const breed = findBreed(text);
       const rows = await database.queryRows<SummaryRow>(
-        `SELECT page.id, page.name, page.record_no AS recordNo, page.breed,
+        `SELECT p.id, p.name, p.record_no AS recordNo, p.breed,
           latest.study_date AS lastStudyDate, latest.vhs, latest.vlas,
           latest.analysis_json AS analysisJson,
           (SELECT images.id FROM measurements m JOIN images ON images.measurement_id = m.id
             WHERE m.patient_id = page.id ${LATEST_FIRST}) AS imageId
         FROM (
-          SELECT * FROM patients WHERE ${words.map(() => WORD_CONDITION).join(" AND ")} OR breed = ?
+          SELECT id, normalized_name FROM patients
+          WHERE ${words.map(() => WORD_CONDITION).join(" AND ")} OR normalized_breed = ?
           ORDER BY normalized_name, id LIMIT ? OFFSET ?
         ) page
+        JOIN patients p ON p.id = page.id
         LEFT JOIN measurements latest
           ON latest.id = (SELECT m.id FROM measurements m WHERE m.patient_id = page.id ${LATEST_FIRST})
         ORDER BY page.normalized_name, page.id`,
-        [...words, breed, limit, offset],
+        [
+          ...words.flatMap((word) => [word, word, word]),
+          breed && normalizeText(breed),
+          limit,
+          offset,
+        ],
       );
       return rows.map(({ analysisJson, ...columns }) => ({
         ...columns,

@@ -9,7 +9,7 @@ import { DeletePatientButton } from "../components/delete-patient-button";
 import { PatientFields } from "../components/patient-fields";
 import { PatientLoader } from "../components/patient-loader";
 import type { Patient } from "../domain/patient";
-import { usePatientForm } from "../store/use-patient-form";
+import { usePatientForm, usePatientSubmission } from "../store/use-patient-form";
 
 const EDIT_TITLE = "Edit patient";
 
@@ -28,8 +28,9 @@ export function PatientEditorScreen({ route }: MainScreenProps<"PatientEditor">)
 function PatientEditor({ patient }: { patient: Patient | null }): ReactElement {
   const navigation = useMainNavigation();
   const showToast = useShowToast();
-  const form = usePatientForm(patient, (patientId) => exitAfterSave(patientId));
-  const guard = useUnsavedChangesGuard(form.hasChanges);
+  const form = usePatientForm(patient);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, isSubmitting, error } = usePatientSubmission(form, patient, exitAfterSave);
 
   function exitAfterSave(patientId: string): void {
     guard.allowExit();
@@ -49,8 +50,8 @@ function PatientEditor({ patient }: { patient: Patient | null }): ReactElement {
       onBack={navigation.goBack}
       footer={
         <>
-          <ErrorNotice error={form.error} />
-          <Button label="Save" isBusy={form.isSubmitting} onPress={form.submitForm} />
+          <ErrorNotice error={error} />
+          <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
         </>
       }
     >

@@ -5,6 +5,7 @@ import { Button } from "../../../components/button";
 import { ScreenLayout } from "../../../components/screen-layout";
 import { useMainNavigation } from "../../../navigation/routes";
 import { PendingCaptureBanner } from "../../capture/components/pending-capture-banner";
+import { SyncAttentionBanner } from "../../sync/components/sync-attention-banner";
 import { QuotaBanner } from "../../usage/components/quota-banner";
 import { PatientList } from "../components/patient-list";
 
@@ -39,6 +40,7 @@ export function PatientsScreen(): ReactElement {
         header={
           <>
             <PendingCaptureBanner />
+            <SyncAttentionBanner />
             <QuotaBanner />
           </>
         }

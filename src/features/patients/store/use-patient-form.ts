@@ -11,32 +11,29 @@ import {
   type PatientFormValues,
 } from "../domain/patient-form";
 
-type Form = UseFormReturn<PatientFormValues, unknown, PatientDetails>;
+export type PatientForm = UseFormReturn<PatientFormValues, unknown, PatientDetails>;
 
-export interface PatientForm extends FormSubmission, Pick<Form, "control" | "setFocus" | "reset"> {
-  hasChanges: boolean;
+export function usePatientForm(patient: Patient | null): PatientForm {
+  return useForm({
+    resolver: zodResolver(patientFormSchema),
+    defaultValues: toFormValues(patient ?? {}),
+  });
 }
 
-/** Edits `patient`, or creates a patient when it is null. */
-export function usePatientForm(
+/** Updates `patient`, or creates a patient when it is null. */
+export function usePatientSubmission(
+  form: PatientForm,
   patient: Patient | null,
   onSaved: (patientId: string) => void,
-): PatientForm {
+): FormSubmission {
   const { patients } = useAccount();
   // Only edited fields are written, so a change that syncs while the form is open survives.
   const [original] = useState(patient);
-  const form = useForm({
-    resolver: zodResolver(patientFormSchema),
-    defaultValues: toFormValues(original ?? {}),
-  });
-  const submission = useFormSubmission(form, async (details) => {
+  return useFormSubmission(form, async (details) => {
     const saved =
       original === null
         ? await patients.createPatient(details)
         : await patients.updatePatient(original.id, getChangedDetails(original, details));
     onSaved(saved.id);
   });
-
-  const { control, setFocus, reset } = form;
-  return { ...submission, control, setFocus, reset, hasChanges: form.formState.isDirty };
 }
