@@ -15,3 +15,8 @@ export async function pressButton(name: string | RegExp) {
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+export async function openSettings() {
+  await userEvent.press(await screen.findByRole("tab", { name: "Settings" }));
+  await screen.findByRole("heading", { name: "Settings" });
+}

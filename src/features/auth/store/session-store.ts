@@ -30,8 +30,6 @@ export interface SessionState {
   /** Opens the stored session without the network. */
   restoreSession(): Promise<void>;
   startSession(token: string, profile: Profile): Promise<void>;
-  /** Ignores a `profile` of anyone but the signed-in user. */
-  updateProfile(profile: Profile): Promise<void>;
   /** Reloads the signed-in user's profile. On failure it resolves and keeps the cached one. */
   refreshProfile(): Promise<void>;
   /** Works offline. The account's records stay on the device. */
@@ -125,8 +123,6 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         });
         void get().revokePendingTokens();
       },
-
-      updateProfile: (profile) => applyProfile(profile, ++lastSequenceNumber),
 
       async refreshProfile() {
         const { session } = get();
