@@ -13,15 +13,28 @@ export function buildUpsert(table: string, row: Record<string, SqlValue>): SqlSt
   };
 }
 
-const TABLE_NAMES = { patient: "patients", measurement: "measurements" } as const;
+export const TABLE_NAMES = { patient: "patients", measurement: "measurements" } as const;
 
-/** Deletes a record with its children and leaves a tombstone for it. */
-export function buildDeletion({ kind, id }: RecordReference, deletedAt: string): SqlStatement[] {
+/** A SQL list of any length. Its one parameter is a JSON array. */
+export const JSON_LIST = "(SELECT value FROM json_each(?))";
+
+/**
+ * Deletes a record with its children, and leaves a tombstone if the server may have the record.
+ * `isCascade` marks a measurement that goes with its patient: the server keeps it if another
+ * device has moved it meanwhile.
+ */
+export function buildDeletion(
+  { kind, id }: RecordReference,
+  deletedAt: string,
+  { isCascade = false } = {},
+): SqlStatement[] {
   return [
-    { sql: `DELETE FROM ${TABLE_NAMES[kind]} WHERE id = ?`, parameters: [id] },
     {
-      sql: "INSERT OR IGNORE INTO tombstones (kind, id, deleted_at) VALUES (?, ?, ?)",
-      parameters: [kind, id, deletedAt],
+      sql: `INSERT OR IGNORE INTO tombstones (kind, id, deleted_at, expected_patient_id)
+        SELECT ?, id, ?, ${isCascade ? "remote_patient_id" : "NULL"}
+        FROM ${TABLE_NAMES[kind]} WHERE id = ? AND is_shared`,
+      parameters: [kind, deletedAt, id],
     },
+    { sql: `DELETE FROM ${TABLE_NAMES[kind]} WHERE id = ?`, parameters: [id] },
   ];
 }
