@@ -6,7 +6,7 @@ import { SCORES, type ScoreKind } from "../domain/scores";
 
 const TRACK_HEIGHT = 14;
 const MARKER_HEIGHT = 24;
-const NUMERAL_WIDTH = 24;
+const NUMERAL_WIDTH = 32;
 const GRADUATIONS: Record<ScoreKind, { tickStep: number; numeralStep: number }> = {
   vhs: { tickStep: 1, numeralStep: 2 },
   vlas: { tickStep: 0.5, numeralStep: 1 },
@@ -49,6 +49,12 @@ export function ScoreScale({ kind, score, previousScore, band }: ScoreScaleProps
         {listValues(tickStep).map((value) => (
           <View key={value} style={[styles.tick, { left: getOffset(value) }]} />
         ))}
+        {previousScore !== null && (
+          <PreviousMarker style={[styles.previousPosition, { left: getOffset(previousScore) }]} />
+        )}
+        {score !== null && <View style={[styles.marker, { left: getOffset(score) }]} />}
+      </View>
+      <View style={styles.numerals}>
         {listValues(numeralStep).map((value) => (
           <AppText
             key={value}
@@ -56,15 +62,11 @@ export function ScoreScale({ kind, score, previousScore, band }: ScoreScaleProps
             color="mutedText"
             align="center"
             maxFontSizeMultiplier={1.3}
-            style={[styles.numeral, { left: getOffset(value) }]}
+            style={styles.numeral}
           >
             {value}
           </AppText>
         ))}
-        {previousScore !== null && (
-          <PreviousMarker style={[styles.previousPosition, { left: getOffset(previousScore) }]} />
-        )}
-        {score !== null && <View style={[styles.marker, { left: getOffset(score) }]} />}
       </View>
     </View>
   );
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.round,
     backgroundColor: palette.fill,
   },
-  axis: { height: MARKER_HEIGHT + 18, marginHorizontal: space.sm },
+  axis: { height: MARKER_HEIGHT, marginHorizontal: space.sm },
   band: {
     position: "absolute",
     top: (MARKER_HEIGHT - TRACK_HEIGHT) / 2,
@@ -99,12 +101,9 @@ const styles = StyleSheet.create({
     marginLeft: -0.5,
     backgroundColor: palette.fieldOutline,
   },
-  numeral: {
-    position: "absolute",
-    top: MARKER_HEIGHT,
-    width: NUMERAL_WIDTH,
-    marginLeft: -NUMERAL_WIDTH / 2,
-  },
+  numerals: { flexDirection: "row", justifyContent: "space-between", marginHorizontal: space.sm },
+  // No net width, so that each numeral is centred on its tick.
+  numeral: { width: NUMERAL_WIDTH, marginHorizontal: -NUMERAL_WIDTH / 2 },
   marker: {
     position: "absolute",
     width: 5,
