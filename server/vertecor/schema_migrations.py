@@ -26,5 +26,5 @@ def migrate_database(settings: DatabaseSettings) -> None:
     with engine.begin() as connection:
         connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_KEY)))
         command.upgrade(create_alembic_config(connection), "head")
-        TaskQueue(settings).declare_queue()
+        TaskQueue(settings).connect_broker()
     engine.dispose()

@@ -3,10 +3,8 @@
 from enum import StrEnum
 
 from celery import Celery
-from kombu.exceptions import KombuError
 from kombu.transport.sqlalchemy import Transport as SqlTransport
 from sqlalchemy import text
-from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
 from vertecor.database import CONNECTION_OPTIONS
@@ -43,17 +41,15 @@ class TaskQueue:
                 "connect_args": CONNECTION_OPTIONS,
             }
 
-    def declare_queue(self) -> None:
-        """Connect to the broker and create the queue, and the SQL transport's tables."""
-        with self.celery.connection_for_write() as connection:
-            connection.ensure_connection(max_retries=1)
-            self.celery.amqp.default_queue(connection.default_channel).declare()
+    def connect_broker(self) -> None:
+        """Publish an idempotent task, which connects and creates the queue and its SQL tables."""
+        self.celery.send_task(TaskName.ANALYZE.value, ignore_result=True)
 
     def enqueue_task(self, name: TaskName, *arguments: str) -> None:
         """Publish a task, or raise `unavailable`. Call it after the transaction has committed."""
         try:
             self.celery.send_task(name.value, arguments, ignore_result=True)
-        except (KombuError, SQLAlchemyError) as error:
+        except Exception as error:
             log_exception("enqueue_failed", error, task=name)
             raise ApiError(ErrorCode.UNAVAILABLE) from error
 

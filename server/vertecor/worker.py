@@ -1,8 +1,11 @@
 """The Celery worker: task registration, the periodic schedule and process set-up."""
 
 import os
+import time
 from collections.abc import Callable
+from contextlib import suppress
 from functools import cache
+from threading import Thread
 from typing import Any
 
 from celery import signals
@@ -13,6 +16,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from vertecor.analysis.tasks import MAX_BATCH_SECONDS, MeasuringEngine, run_queued_analyses
 from vertecor.auth.password_reset import mail_reset_code
 from vertecor.cleanup import clean_up
+from vertecor.errors import ApiError
 from vertecor.invites.tasks import mail_invite
 from vertecor.logs import configure_logging, log_exception
 from vertecor.resources import Resources
@@ -42,29 +46,36 @@ def run_worker(
     _register_mail_task(resources, TaskName.MAIL_RESET_CODE, mail_reset_code)
     signals.setup_logging.connect(lambda **_: configure_logging(), weak=False)
     signals.worker_process_init.connect(lambda **_: get_engine(), weak=False)
+    scheduler = Thread(target=_publish_periodic_tasks, args=(resources,), daemon=True)
+    signals.worker_ready.connect(lambda **_: scheduler.start(), weak=False)
     _discard_inherited_connections()
     celery.conf.update(
         # Unlimited: on the SQL transport, a worker at its prefetch limit stalls for 2 s.
         worker_prefetch_multiplier=0,
         worker_proc_alive_timeout=PROCESS_START_TIMEOUT_SECONDS,
         task_time_limit=MAX_BATCH_SECONDS + 2 * settings.analysis_timeout_seconds,
-        beat_schedule={
-            name.value: {"task": name.value, "schedule": settings.cleanup_interval_seconds}
-            for name in (TaskName.CLEAN_UP, TaskName.ANALYZE)
-        },
+        worker_cancel_long_running_tasks_on_connection_loss=True,
     )
     celery.worker_main(
         [
             "--quiet",
             "worker",
             f"--concurrency={process_count}",
-            "--beat",
-            "--scheduler=celery.beat:Scheduler",
             "--without-gossip",
             "--without-mingle",
             "--without-heartbeat",
         ]
     )
+
+
+def _publish_periodic_tasks(resources: Resources) -> None:
+    """Replaces Celery beat, which stops publishing for good after the SQL broker disconnects."""
+    while True:
+        time.sleep(resources.settings.cleanup_interval_seconds)
+        # `enqueue_task` logs its failure, and the next interval tries again.
+        with suppress(ApiError):
+            resources.tasks.enqueue_task(TaskName.CLEAN_UP)
+            resources.tasks.enqueue_task(TaskName.ANALYZE)
 
 
 def _register_mail_task(

@@ -1,10 +1,11 @@
-import json
-
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import DataError
+from structlog.testing import capture_logs
 
 from tests.support.requests import get_error, log_in, post_analysis, register
 from vertecor.engine.decoding import MAX_UPLOAD_BYTES
-from vertecor.logs import configure_logging
+from vertecor.logs import log_exception
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -73,13 +74,23 @@ def test_responses_forbid_caching(client, clinician):
     assert client.get("/me", headers=clinician.headers).headers["Cache-Control"] == "no-store"
 
 
-def test_access_log_has_the_route_but_no_request_values(client, accounts, admin, capsys):
+def test_access_log_has_the_route_but_no_request_values(client, accounts, admin):
     code = accounts.create_invite(admin.clinic_id)["inviteCode"]
-    configure_logging()
 
-    client.post(f"/invites/{code}/revoke", headers=admin.headers)
+    with capture_logs() as events:
+        client.post(f"/invites/{code}/revoke", headers=admin.headers)
 
-    log_line = capsys.readouterr().err
-    assert json.loads(log_line)["route"] == "/invites/{code}/revoke"
-    assert code not in log_line
-    assert admin.token not in log_line
+    assert [event["route"] for event in events] == ["/invites/{code}/revoke"]
+    assert code not in str(events)
+    assert admin.token not in str(events)
+
+
+def test_database_error_is_logged_without_its_values(resources):
+    with pytest.raises(DataError) as caught, resources.database.begin() as session:
+        session.execute(text("SELECT CAST(:value AS integer)"), {"value": "private".upper()})
+
+    with capture_logs() as events:
+        log_exception("failed", caught.value)
+
+    assert events[0]["cause_type"] == "InvalidTextRepresentation"
+    assert "PRIVATE" not in str(events)

@@ -10,6 +10,7 @@ from httpx2 import Client, Response
 
 from tests.support.accounts import PASSWORD, Account
 from tests.support.images import create_jpeg
+from tests.support.waiting import wait_until
 
 T = TypeVar("T")
 
@@ -47,6 +48,21 @@ def get_job(client: Client, account: Account, job_path: str, wait: float = 0) ->
 def get_job_outcome(client: Client, account: Account, job_path: str) -> tuple[str, str | None]:
     job = get_job(client, account, job_path)
     return job["state"], job["error"]
+
+
+def wait_for_job(client: Client, account: Account, job_path: str) -> dict:
+    def get_ended_job() -> dict | None:
+        job = get_job(client, account, job_path, wait=10)
+        return job if job["state"] in ("done", "failed") else None
+
+    return wait_until(get_ended_job, "the job has ended")
+
+
+def measure_image(
+    client: Client, account: Account, key: str | None = None, content: bytes | None = None
+) -> dict:
+    """Upload an image and return its job once a worker has ended it."""
+    return wait_for_job(client, account, start_job(client, account, key, content))
 
 
 def get_counters(client: Client, account: Account) -> tuple[int, int]:

@@ -65,8 +65,12 @@ def delete_account(resources: Resources, member: Principal, password: str) -> No
         user = lock_signed_in_user(session, member.user_id)
         remove_member(session, member.clinic_id, user.id, allow_empty_clinic=True)
         release_user_jobs(session, resources.media, user.id)
-        erase_invite_emails(session, user.email)
-        session.delete(user)
+        erase_user(session, user)
+
+
+def erase_user(session: Session, user: User) -> None:
+    erase_invite_emails(session, user.email)
+    session.delete(user)
 
 
 def _authenticate_password(resources: Resources, email: str, password: str) -> User | None:

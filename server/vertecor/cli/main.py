@@ -11,7 +11,7 @@ import typer
 
 from vertecor.cli.environment import load_settings, report_errors
 from vertecor.cli.measure import measure_files
-from vertecor.cli.operator import clinic_commands, list_bug_reports
+from vertecor.cli.operator import clinic_commands, delete_account, list_bug_reports
 from vertecor.logs import configure_logging
 from vertecor.resources import create_resources
 from vertecor.settings import DatabaseSettings, Settings
@@ -27,6 +27,7 @@ cli = typer.Typer(
     pretty_exceptions_enable=False,
 )
 cli.add_typer(clinic_commands, name="clinic")
+cli.command("delete-account")(delete_account)
 cli.command("bug-reports")(list_bug_reports)
 cli.command("measure")(measure_files)
 
@@ -50,7 +51,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     resources = create_resources(load_settings(Settings))
     configure_logging()
     with report_errors():
-        resources.tasks.declare_queue()
+        resources.tasks.connect_broker()
     uvicorn.run(
         create_app(resources),
         host=host,

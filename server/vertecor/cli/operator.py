@@ -10,6 +10,8 @@ from rich.table import Table
 from sqlalchemy import func, select
 
 from vertecor.auth.models import User
+from vertecor.auth.service import erase_user
+from vertecor.auth.users import find_user, lock_user
 from vertecor.bug_reports.models import BugReport
 from vertecor.cli.environment import exit_with_error, open_transaction
 from vertecor.clinics import service as clinics
@@ -76,6 +78,18 @@ def list_clinics(
             usage = sum_usage(session, month_text, UsageMonth.clinic_id == clinic.id)
             table.add_row(clinic.id, clinic.name, clinic.tier, *map(str, (count, *usage)))
     Console(markup=False, emoji=False).print(table)
+
+
+def delete_account(email: str) -> None:
+    """Delete the account of a removed member, who can no longer do so in the app."""
+    with open_transaction() as session:
+        user = find_user(session, email.strip().lower())
+        if user is None or lock_user(session, user.id) is None:
+            exit_with_error(f"no account has the email {email}.")
+        if session.get(Member, user.id) is not None:
+            exit_with_error("the account belongs to a clinic. Its admin must remove it first.")
+        erase_user(session, user)
+    typer.echo(f"Deleted {user.email}.")
 
 
 def list_bug_reports(limit: Annotated[int, typer.Option(min=1, max=10_000)] = 20) -> None:
