@@ -14,8 +14,10 @@ from vertecor.auth.router import router as auth_router
 from vertecor.bug_reports.router import router as bug_reports_router
 from vertecor.clinics.router import router as clinics_router
 from vertecor.errors import ErrorResponse
+from vertecor.images.router import router as images_router
 from vertecor.invites.router import router as invites_router
 from vertecor.resources import Resources
+from vertecor.sync.router import router as sync_router
 from vertecor.web.error_handlers import add_error_handlers
 from vertecor.web.health import router as health_router
 from vertecor.web.middleware import AccessLogMiddleware, JsonErrorMiddleware, NoStoreMiddleware
@@ -27,6 +29,8 @@ ROUTERS = (
     invites_router,
     clinics_router,
     analysis_router,
+    sync_router,
+    images_router,
     bug_reports_router,
 )
 

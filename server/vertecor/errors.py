@@ -55,6 +55,12 @@ class ErrorCode(StrEnum):
     KEY_REUSED = "key_reused", 409, "This attempt belongs to another image. Start a new one."
     NOT_MEASURED = "not_measured", 409, "This attempt has no result to save."
 
+    PATIENT_NOT_SYNCED = "patient_not_synced", 409, "Its patient has not synced yet."
+    SAVE_NOT_COUNTED = "save_not_counted", 403, "The server has no record of this save."
+    ALREADY_SAVED = "already_saved", 409, "This result is already saved as another study."
+    PRO_REQUIRED = "pro_required", 403, "Manual entries need Pro. Ask your clinic about it."
+    IMAGE_MISMATCH = "image_mismatch", 422, "The image is not the size that was measured."
+
 
 class ErrorResponse(CamelModel):
     """`message` is written for the user."""

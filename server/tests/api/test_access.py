@@ -9,6 +9,7 @@ import pytest
 from tests.support.accounts import PASSWORD, create_bearer_headers
 from tests.support.images import create_jpeg
 from tests.support.requests import get_error
+from tests.support.sync import SyncClient, build_record_set
 from vertecor.app import render_openapi
 from vertecor.clinics.models import Role
 
@@ -49,6 +50,10 @@ ACCESS_TABLE = {
     "GET /analysis/{jobId}/overlay": Rule(Access.OWNER),
     "GET /analysis/{jobId}/thumbnail": Rule(Access.OWNER),
     "POST /analysis/{jobId}/save": Rule(Access.OWNER),
+    "GET /sync": Rule(Access.MEMBER),
+    "POST /sync": Rule(Access.MEMBER, {"json": build_record_set()}),
+    "PUT /images/{imageId}": Rule(Access.MEMBER, {"files": {"image": create_jpeg()}}),
+    "GET /images/{imageId}": Rule(Access.MEMBER),
     "POST /bug-reports": Rule(Access.MEMBER, {"data": {"description": "Text", "device": "{}"}}),
 }
 
@@ -61,12 +66,13 @@ PROTECTED_ROUTES = list_routes(Access.MEMBER, Access.OWNER, Access.ADMIN)
 
 
 @pytest.fixture
-def path_parameters(accounts, clinician, complete_job):
+def path_parameters(client, accounts, clinician, complete_job):
     """Records of the clinic of `admin`. `clinician` owns the job."""
     return {
         "code": accounts.create_invite(clinician.clinic_id)["inviteCode"],
         "userId": str(clinician.user_id),
         "jobId": complete_job(clinician).rpartition("/")[2],
+        "imageId": SyncClient(client, clinician, complete_job).create_uploaded_study()["imageId"],
     }
 
 

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, false
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from vertecor.clock import get_current_time
 from vertecor.codes import generate_code
@@ -27,6 +27,15 @@ class Clinic(Base):
     name: Mapped[str]
     tier: Mapped[Tier]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Manual entries made on Pro can still sync after a return to the free tier.
+    has_been_pro: Mapped[bool] = mapped_column(server_default=false())
+    last_revision: Mapped[datetime | None]
+
+    @validates("tier")
+    def record_pro_tier(self, _: str, tier: Tier) -> Tier:
+        if tier is Tier.PRO:
+            self.has_been_pro = True
+        return tier
 
 
 class Member(Base):
