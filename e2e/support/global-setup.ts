@@ -27,7 +27,8 @@ function createScratchDatabaseUrl(): string {
 
 function createViteCommand(command: string, outputDirectory: string): Command {
   const args = ["--config", VITE_CONFIG, "--outDir", outputDirectory, "--logLevel", "error"];
-  return { file: VITE, args: [command, ...args] };
+  // Vite allows one process per command by default. Each run has its own port and output directory.
+  return { file: VITE, args: [command, ...args, "--bypass-lock"] };
 }
 
 /** Starts this run's own services and returns the function that removes them. */
