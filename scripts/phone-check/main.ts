@@ -1,6 +1,6 @@
 /** Checks the release build of both platforms as far as is possible without their SDKs. */
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from "node:fs";
 import { isAbsolute, relative } from "node:path";
 import {
@@ -22,12 +22,15 @@ const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_BUILD}/he
 const API_URL = "https://api.vertecor.invalid";
 
 function runProgram(file: string, args: string[]): string {
-  return execFileSync(file, args, {
+  const { status, stdout, error } = spawnSync(file, args, {
     encoding: "utf8",
     env: { ...process.env, VERTECOR_API_URL: API_URL },
     maxBuffer: Infinity,
     stdio: ["ignore", "pipe", "inherit"],
   });
+  // Metro prints its errors to the standard output.
+  assert(status === 0, error ?? `${file} ${args.join(" ")} exited with ${status}\n${stdout}`);
+  return stdout;
 }
 
 function readJson<Value>(path: string): Value {
