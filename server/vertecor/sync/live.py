@@ -30,7 +30,7 @@ async def serve_signals(websocket: WebSocket, resources: Resources) -> None:
 
 
 async def _signal_until_closed(websocket: WebSocket, resources: Resources, token: str) -> None:
-    tasks = (
+    tasks: tuple[asyncio.Task[object], ...] = (
         asyncio.create_task(_send_signals(websocket, resources, token)),
         asyncio.create_task(websocket.receive()),
     )
