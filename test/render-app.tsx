@@ -1,4 +1,4 @@
-import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { App } from "../src/app";
 import type { Services } from "../src/core/services/services";
 
@@ -19,4 +19,9 @@ export async function fillField(label: string, text: string) {
 export async function openSettings() {
   await userEvent.press(await screen.findByRole("tab", { name: "Settings" }));
   await screen.findByRole("heading", { name: "Settings" });
+}
+
+/** Chooses `date` (`YYYY-MM-DD`) in the open date picker. */
+export async function pickDate(date: string) {
+  fireEvent.changeText(await screen.findByLabelText("Date picker"), date);
 }
