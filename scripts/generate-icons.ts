@@ -6,7 +6,7 @@ import {
   MARK_CORNER_RADIUS,
   MARK_PATHS,
   MARK_VIEW_BOX_SIZE,
-} from "../src/components/brand-mark-paths";
+} from "../src/theme/brand-mark-paths";
 
 const IOS_ASSETS = "ios/Vertecor/Images.xcassets";
 const ANDROID_RESOURCES = "android/app/src/main/res";

@@ -5,7 +5,7 @@ import {
   MARK_CORNER_RADIUS,
   MARK_PATHS,
   MARK_VIEW_BOX_SIZE,
-} from "./brand-mark-paths";
+} from "../theme/brand-mark-paths";
 
 /** The app icon: a measured heart under four vertebrae. It is decorative, so it has no label. */
 export function BrandMark({ size }: { size: number }): ReactElement {

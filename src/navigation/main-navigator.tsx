@@ -14,6 +14,7 @@ import { StudyEditorScreen } from "../features/measurements/screens/study-editor
 import { StudyScreen } from "../features/measurements/screens/study-screen";
 import { PatientsScreen } from "../features/patients/screens/patients-screen";
 import { ReportProblemScreen } from "../features/problem-reports/screens/report-problem-screen";
+import { PdfExportScreen } from "../features/reports/screens/pdf-export-screen";
 import { AboutModelScreen } from "../features/settings/screens/about-model-screen";
 import { DeleteAccountScreen } from "../features/settings/screens/delete-account-screen";
 import { SettingsScreen } from "../features/settings/screens/settings-screen";
@@ -59,6 +60,7 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Study" component={StudyScreen} />
       <Stack.Screen name="StudyEditor" component={StudyEditorScreen} />
+      <Stack.Screen name="PdfExport" component={PdfExportScreen} />
       <Stack.Screen name="Viewer" component={ViewerScreen} options={PANNABLE_SCREEN_OPTIONS} />
       <Stack.Screen
         name="CompareStudies"

@@ -51,7 +51,7 @@ export function ResultView({ result, patientId, studyDate, study }: ResultViewPr
     <View style={styles.view}>
       {analysis && image && <RadiographPreview image={image} analysis={analysis} vlas={vlas} />}
       {warning && <Notice tone="warning" title={warning.title} message={warning.advice} />}
-      <ScoresCard result={result} earlierStudies={earlierStudies} />
+      <ScoresCard result={result} earlierStudies={earlierStudies} breed={patient?.breed ?? null} />
       <AppText variant="caption" color="secondaryText">
         {analysis ? `${DISCLAIMER} ${RECUMBENCY_NOTE}` : DISCLAIMER}
       </AppText>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type DimensionValue, type ViewProps } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { cornerRadius, palette, space } from "../../../theme/tokens";
+import type { ScoreRange } from "../../breeds/domain/bands";
 import { SCORES, type ScoreKind } from "../domain/scores";
 
 const TRACK_HEIGHT = 14;
@@ -12,16 +13,11 @@ const GRADUATIONS: Record<ScoreKind, { tickStep: number; numeralStep: number }> 
   vlas: { tickStep: 0.5, numeralStep: 1 },
 };
 
-export interface ScoreRange {
-  low: number;
-  high: number;
-}
-
 interface ScoreScaleProps {
   kind: ScoreKind;
   score: number | null;
   previousScore: number | null;
-  band?: ScoreRange;
+  band: ScoreRange;
 }
 
 /** Decorative for screen readers: the text around it states the same values. */
@@ -38,14 +34,12 @@ export function ScoreScale({ kind, score, previousScore, band }: ScoreScaleProps
     <View aria-hidden>
       <View style={styles.track} />
       <View style={styles.axis}>
-        {band && (
-          <View
-            style={[
-              styles.band,
-              { left: getOffset(band.low), right: `${(1 - getFraction(band.high)) * 100}%` },
-            ]}
-          />
-        )}
+        <View
+          style={[
+            styles.band,
+            { left: getOffset(band.low), right: `${(1 - getFraction(band.high)) * 100}%` },
+          ]}
+        />
         {listValues(tickStep).map((value) => (
           <View key={value} style={[styles.tick, { left: getOffset(value) }]} />
         ))}

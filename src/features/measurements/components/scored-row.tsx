@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  scores: { flexDirection: "row", gap: space.md },
+  scores: { flexDirection: "row", gap: space.lg },
   score: { minWidth: 32, alignItems: "flex-end" },
 });

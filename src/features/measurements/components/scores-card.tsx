@@ -7,6 +7,8 @@ import { AppText } from "../../../components/app-text";
 import { Card } from "../../../components/card";
 import { Tag } from "../../../components/tag";
 import { space } from "../../../theme/tokens";
+import { BandLegend } from "../../breeds/components/band-legend";
+import { findBand, type ScoreRange } from "../../breeds/domain/bands";
 import { hasWarning, type Analysis, type Measurement } from "../domain/measurement";
 import { findPreviousScore, formatConfidence, type Result } from "../domain/result";
 import { formatScore, SCORE_KINDS, SCORES, type ScoreKind } from "../domain/scores";
@@ -16,9 +18,10 @@ interface ScoresCardProps {
   result: Result;
   /** The patient's studies before this one, newest first. */
   earlierStudies: Measurement[];
+  breed: string | null;
 }
 
-export function ScoresCard({ result, earlierStudies }: ScoresCardProps): ReactElement {
+export function ScoresCard({ result, earlierStudies, breed }: ScoresCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.columns}>
@@ -28,11 +31,13 @@ export function ScoresCard({ result, earlierStudies }: ScoresCardProps): ReactEl
             kind={kind}
             score={result[kind]}
             previousScore={findPreviousScore(earlierStudies, kind)}
+            band={findBand(breed, kind)}
           />
         ))}
       </View>
       <View style={styles.row}>
         <SourceTag analysis={result.analysis} />
+        <BandLegend breed={breed} />
       </View>
     </Card>
   );
@@ -42,9 +47,10 @@ interface ScoreColumnProps {
   kind: ScoreKind;
   score: number | null;
   previousScore: number | null;
+  band: ScoreRange;
 }
 
-function ScoreColumn({ kind, score, previousScore }: ScoreColumnProps): ReactElement {
+function ScoreColumn({ kind, score, previousScore, band }: ScoreColumnProps): ReactElement {
   const { label } = SCORES[kind];
   return (
     <View style={styles.column}>
@@ -59,7 +65,7 @@ function ScoreColumn({ kind, score, previousScore }: ScoreColumnProps): ReactEle
           {formatScore(score)}
         </AppText>
       </View>
-      <ScoreScale kind={kind} score={score} previousScore={previousScore} />
+      <ScoreScale kind={kind} score={score} previousScore={previousScore} band={band} />
       {previousScore !== null && (
         <View style={styles.previous}>
           <PreviousMarker />
@@ -85,10 +91,17 @@ function SourceTag({ analysis }: { analysis: Analysis | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingVertical: space.md },
+  card: { gap: 0, paddingTop: space.md, paddingBottom: space.xs },
   columns: { flexDirection: "row", gap: space.lg },
   column: { flex: 1 },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+    marginTop: space.xs,
+  },
   previous: { flexDirection: "row", alignItems: "center", gap: space.xs, marginTop: 2 },
   previousText: { flexShrink: 1 },
 });

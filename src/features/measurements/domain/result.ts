@@ -37,9 +37,14 @@ export function formatAxisLength(vertebrae: number): string {
   return vertebrae.toFixed(2);
 }
 
+/** Whether `study` has a score of `kind` that changes and rates may be computed from. */
+export function hasReliableScore(study: Measurement, kind: ScoreKind): boolean {
+  return study[kind] !== null && !hasWarning(study.analysis);
+}
+
 /** Returns the first score of `kind` in `earlierStudies`, newest first, that has no warning. */
 export function findPreviousScore(earlierStudies: Measurement[], kind: ScoreKind): number | null {
-  const study = earlierStudies.find((study) => study[kind] !== null && !hasWarning(study.analysis));
+  const study = earlierStudies.find((study) => hasReliableScore(study, kind));
   return study?.[kind] ?? null;
 }
 

@@ -36,19 +36,30 @@ export function StudyList({ patientId, studies }: StudyListProps): ReactElement 
     >
       <CollapsibleRows
         rows={studies.map((study) => (
-          <PressableCard
+          <StudyCard
             key={study.id}
-            label={describeStudy(study)}
+            study={study}
             onPress={() => navigation.navigate("Study", { measurementId: study.id })}
-            style={styles.card}
-          >
-            <StudySummary measurement={study} />
-          </PressableCard>
+          />
         ))}
         expandLabel={`Show all ${studies.length} studies`}
         collapseLabel="Show recent studies"
       />
     </Section>
+  );
+}
+
+export function StudyCard({
+  study,
+  onPress,
+}: {
+  study: Measurement;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <PressableCard label={describeStudy(study)} onPress={onPress} style={styles.card}>
+      <StudySummary measurement={study} />
+    </PressableCard>
   );
 }
 

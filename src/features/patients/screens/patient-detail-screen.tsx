@@ -9,6 +9,7 @@ import { LoadErrorView, StatusView } from "../../../components/status-view";
 import type { MainScreenProps } from "../../../navigation/routes";
 import { PendingCaptureBanner } from "../../capture/components/pending-capture-banner";
 import { useMeasurements } from "../../measurements/store/measurement-queries";
+import { TrendCharts } from "../../trends/components/trend-charts";
 import { PatientActions } from "../components/patient-actions";
 import { PatientHeader } from "../components/patient-header";
 import { PatientLoader } from "../components/patient-loader";
@@ -73,6 +74,7 @@ function PatientHistory({ patient }: { patient: Patient }): ReactElement {
   return (
     <>
       <Section title="Trend">
+        <TrendCharts studies={studies} breed={patient.breed} />
         <TrendList studies={studies} />
       </Section>
       <StudyList patientId={patient.id} studies={studies} />
