@@ -10,6 +10,7 @@ const DEFAULT_DATABASE_URL = "postgresql:///vertecor_dev";
 const API_PORT = 8000;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 5173;
+const SAMPLES_PATH = resolvePath("out/sample-patients.json");
 
 function printMail({ to, subject, text }: Mail): void {
   console.log(`\n[mail] To: ${to.join(", ")}\n[mail] Subject: ${subject}\n\n${text}`);
@@ -24,7 +25,10 @@ async function startServices(processes: ProcessGroup, smtpPort: number): Promise
   const env = createServerEnvironment(settings);
   await prepareBackend(settings);
   await runCommand({ file: PYTHON, args: [resolvePath("dev/seed.py")], env });
-  const apiUrl = await startBackend(processes, env, API_PORT);
+  const [apiUrl] = await Promise.all([
+    startBackend(processes, env, API_PORT),
+    runCommand({ file: PYTHON, args: [resolvePath("dev/sample_patients.py"), SAMPLES_PATH], env }),
+  ]);
 
   processes.startProcess("metro", {
     file: resolvePath("node_modules/.bin/react-native"),
@@ -33,7 +37,7 @@ async function startServices(processes: ProcessGroup, smtpPort: number): Promise
   processes.startProcess("preview", {
     file: VITE,
     args: ["--config", VITE_CONFIG, "--port", String(PREVIEW_PORT), "--logLevel", "warn"],
-    env: { API_URL: apiUrl },
+    env: { API_URL: apiUrl, VITE_SAMPLE_PATIENTS_URL: `/@fs${SAMPLES_PATH}` },
   });
   const previewUrl = `http://127.0.0.1:${PREVIEW_PORT}`;
   const metroUrl = `http://localhost:${METRO_PORT}`;

@@ -1,4 +1,4 @@
-import { openAccount } from "../../src/account/account";
+import { openAccount, type Account } from "../../src/account/account";
 import type { Profile } from "../../src/core/api/types";
 import {
   getImageFileName,
@@ -20,6 +20,23 @@ export interface PatientSeed {
   studies: StudySeed[];
 }
 
+export async function seedStudies(
+  services: Services,
+  account: Account,
+  patientId: string,
+  studies: StudySeed[],
+): Promise<void> {
+  for (const { measurement, imageUris } of studies) {
+    if (measurement.image && imageUris) {
+      for (const variant of IMAGE_VARIANTS) {
+        const name = getImageFileName(account.accountKey, measurement.image.id, variant);
+        await services.files.importFile(imageUris[variant], name);
+      }
+    }
+    await account.measurements.createMeasurement({ ...measurement, patientId });
+  }
+}
+
 /**
  * Writes `seeds` through the app's repositories and returns the patient ids. The app must not have
  * the account open, because each sql.js connection stores its own copy of the database.
@@ -34,15 +51,7 @@ export async function seedRecords(
   for (const { details, studies } of seeds) {
     const patient = await account.patients.createPatient(details);
     patientIds.push(patient.id);
-    for (const { measurement, imageUris } of studies) {
-      if (measurement.image && imageUris) {
-        for (const variant of IMAGE_VARIANTS) {
-          const name = getImageFileName(account.accountKey, measurement.image.id, variant);
-          await services.files.importFile(imageUris[variant], name);
-        }
-      }
-      await account.measurements.createMeasurement({ ...measurement, patientId: patient.id });
-    }
+    await seedStudies(services, account, patient.id, studies);
   }
   await account.records.close();
   return patientIds;
