@@ -89,10 +89,11 @@ test("patients on Pro", async ({ page }) => {
   await fillField(page, "VHS", "20");
   await tapButton(page, "Save");
   await captureScreen(page, "manual-entry", { largeText: true });
-  await tapButton(page, "Back");
-  await tapButton(page, "Discard changes");
-  await tapButton(page, "Back");
+});
 
+test("a patient with a long name and 30 studies", async ({ page }) => {
+  const clinic = await createClinic({ tier: "pro" });
+  await signIn(page, clinic.admin, PATIENTS);
   await tapButton(page, /^Champion/);
   await captureScreen(page, "patient-detail-long");
   await page.getByRole("button", { name: "Show all 30 studies" }).scrollIntoViewIfNeeded();

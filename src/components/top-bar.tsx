@@ -34,7 +34,7 @@ export function TopBar({
             variant={isDark ? "onDark" : "plain"}
           />
         )}
-        <View style={styles.title}>
+        <View style={onBack ? styles.title : styles.rootTitle}>
           <AppText
             role="heading"
             variant={onBack ? "heading" : "title"}
@@ -74,7 +74,14 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.sm,
   },
-  rootRow: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  // With large text the action wraps below the title.
+  rootRow: {
+    flexWrap: "wrap",
+    alignContent: "center",
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
   title: { flex: 1 },
+  rootTitle: { flexGrow: 1, flexShrink: 1 },
   action: { minWidth: heights.touchTarget, flexDirection: "row", justifyContent: "flex-end" },
 });

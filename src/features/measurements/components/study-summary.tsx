@@ -18,7 +18,7 @@ export function StudySummary({ measurement }: { measurement: Measurement }): Rea
       <View style={styles.dateRow}>
         <AppText variant="bodyStrong">{formatCalendarDate(studyDate)}</AppText>
         {source === "manual" && <Tag label="manual" tone="info" />}
-        {hasWarning(analysis) && <Tag label="warning" tone="warning" icon={TriangleAlert} />}
+        {hasWarning(analysis) && <WarningTag />}
       </View>
       {note !== null && (
         <AppText variant="caption" color="mutedText" numberOfLines={1}>
@@ -27,6 +27,10 @@ export function StudySummary({ measurement }: { measurement: Measurement }): Rea
       )}
     </ScoredRow>
   );
+}
+
+export function WarningTag(): ReactElement {
+  return <Tag label="warning" tone="warning" icon={TriangleAlert} />;
 }
 
 /** Formats as "7 Mar 2026, manual, VHS 10.4, VLAS 2.1". */

@@ -8,6 +8,8 @@ import { formatAge } from "../domain/age";
 import { formatIdentifiers, SEX_LABELS, type Patient } from "../domain/patient";
 import { PatientInitial } from "./patient-initial";
 
+const LONG_NAME_LENGTH = 20;
+
 export function PatientHeader({ patient }: { patient: Patient }): ReactElement {
   const { name, birthDate, sex, weightKg } = patient;
   const identifiers = formatIdentifiers(patient);
@@ -16,7 +18,7 @@ export function PatientHeader({ patient }: { patient: Patient }): ReactElement {
       <View style={styles.identity}>
         <PatientInitial name={name} />
         <View style={styles.names}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={name.length > LONG_NAME_LENGTH ? "subtitle" : "title"}>
             {name}
           </AppText>
           {identifiers !== "" && <AppText color="secondaryText">{identifiers}</AppText>}
@@ -27,8 +29,8 @@ export function PatientHeader({ patient }: { patient: Patient }): ReactElement {
           label={birthDate === null ? "Age" : `Born ${formatCalendarDate(birthDate)}`}
           value={birthDate && formatAge(birthDate, getToday())}
         />
-        <FactTile label="Sex" value={sex === "unknown" ? null : SEX_LABELS[sex]} />
         <FactTile label="Weight" value={weightKg === null ? null : `${weightKg} kg`} />
+        <FactTile label="Sex" value={sex === "unknown" ? null : SEX_LABELS[sex]} />
       </View>
     </View>
   );
@@ -47,8 +49,8 @@ function FactTile({ label, value }: { label: string; value: string | null }): Re
 
 const styles = StyleSheet.create({
   header: { gap: space.md },
-  identity: { flexDirection: "row", alignItems: "center", gap: space.md },
-  names: { flex: 1 },
+  identity: { flexDirection: "row", gap: space.md },
+  names: { flex: 1, justifyContent: "center" },
   facts: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: {
     flexGrow: 1,

@@ -31,7 +31,10 @@ export function PatientLoader({ patientId, title, children }: PatientLoaderProps
           title="This patient was deleted"
           message="The record and its studies are no longer on this phone."
         >
-          <Button label="Back to patients" onPress={navigation.popToTop} />
+          <Button
+            label="Back to patients"
+            onPress={() => navigation.popTo("Tabs", { screen: "Patients" })}
+          />
         </StatusView>
       ) : error ? (
         <LoadErrorView

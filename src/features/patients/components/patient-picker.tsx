@@ -71,7 +71,7 @@ export function PatientPicker({
           <Notice tone="warning" message="This patient has not been saved.">
             <Button label="Keep editing" isCompact onPress={() => setStep("creating")} />
             <Button
-              label="Discard patient"
+              label="Discard"
               variant="plainDestructive"
               isCompact
               onPress={() => setStep("choosing")}

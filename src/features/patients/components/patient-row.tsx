@@ -1,12 +1,11 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { PressableCard } from "../../../components/card";
-import { Tag } from "../../../components/tag";
 import { formatCalendarDate } from "../../../core/calendar-date";
 import { space } from "../../../theme/tokens";
 import { ScoredRow } from "../../measurements/components/scored-row";
+import { WarningTag } from "../../measurements/components/study-summary";
 import { StudyThumbnail } from "../../measurements/components/study-thumbnail";
 import { describeScores } from "../../measurements/domain/scores";
 import { formatIdentifiers, type PatientSummary } from "../domain/patient";
@@ -54,7 +53,7 @@ export const PatientRow = memo(function PatientRow({
           <AppText variant="caption" color="mutedText">
             {lastStudy}
           </AppText>
-          {hasWarning && <Tag label="warning" tone="warning" icon={TriangleAlert} />}
+          {hasWarning && <WarningTag />}
         </View>
       </ScoredRow>
     </PressableCard>

@@ -40,7 +40,7 @@ function PatientEditor({ patient }: { patient: Patient | null }): ReactElement {
 
   function exitAfterDelete(): void {
     guard.allowExit();
-    navigation.popToTop();
+    navigation.popTo("Tabs", { screen: "Patients" });
     showToast("Patient deleted");
   }
 
