@@ -14,10 +14,10 @@ from vertecor.analysis.tasks import run_queued_analyses
 from vertecor.app import declare_app
 from vertecor.auth.password_reset import mail_reset_code
 from vertecor.clinics.models import Role
-from vertecor.database import Base
+from vertecor.database import Base, create_database, create_database_engine
 from vertecor.invites.tasks import mail_invite
 from vertecor.resources import create_resources
-from vertecor.settings import Settings
+from vertecor.settings import DatabaseSettings, Settings
 from vertecor.task_queue import TaskName
 
 MAIL_TASKS = {TaskName.MAIL_INVITE: mail_invite, TaskName.MAIL_RESET_CODE: mail_reset_code}
@@ -27,6 +27,14 @@ MAIL_TASKS = {TaskName.MAIL_INVITE: mail_invite, TaskName.MAIL_RESET_CODE: mail_
 def database_url():
     with create_migrated_database() as url:
         yield url
+
+
+@pytest.fixture(scope="session")
+def database_engine(database_url):
+    """Shared, so that tests reuse its connections and compiled statements."""
+    engine = create_database_engine(DatabaseSettings(database_url=database_url))
+    yield engine
+    engine.dispose()
 
 
 @pytest.fixture(scope="session")
@@ -63,14 +71,18 @@ def settings(database_url, mailbox, tmp_path, setting_overrides):
 
 
 @pytest.fixture
-def resources(settings):
+def resources(settings, database_engine):
     """Every table is empty at the start of a test."""
-    resources = replace(create_resources(settings), tasks=RecordingTaskQueue(settings))
+    resources = replace(
+        create_resources(settings),
+        database_engine=database_engine,
+        database=create_database(database_engine),
+        tasks=RecordingTaskQueue(settings),
+    )
     with resources.database.begin() as session:
         for table in reversed(Base.metadata.sorted_tables):
             session.execute(table.delete())
-    yield resources
-    resources.database_engine.dispose()
+    return resources
 
 
 @pytest.fixture(scope="session")

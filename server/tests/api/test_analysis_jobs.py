@@ -56,11 +56,10 @@ def test_upload_is_deleted_after_the_result(clinician, complete_job, list_media_
     assert suffixes == [[".overlay", ".jpg"], [".thumbnail", ".jpg"]]
 
 
-@pytest.mark.parametrize("setting_overrides", [{"database_pool_size": 1}])
 def test_long_polls_hold_no_thread_or_connection_and_wake_on_the_result(
     client, clinician, run_jobs, monkeypatch
 ):
-    poll_count = 50
+    poll_count = 50  # More than the 40 threads and the 10 pooled connections.
     reads = []
     read_job = service._read_job
     monkeypatch.setattr(service, "_read_job", lambda *args: reads.append(1) or read_job(*args))
