@@ -21,7 +21,7 @@ export interface Band extends PublishedValue, ScoreRange {
 export const ALL_BREEDS_LABEL = "All breeds";
 
 export const BAND_NOTE =
-  "A band shows what one study measured in healthy dogs. It is not a diagnostic limit, and studies of one breed differ.";
+  "A band shows what one paper reports in healthy dogs. It is not a diagnostic limit, and papers on one breed differ.";
 
 export const FALLBACK_NOTE =
   "Healthy dogs of some breeds, such as Bulldogs, Boston Terriers, Pomeranians and Boxers, have a higher VHS than the all-breeds band.";
@@ -58,10 +58,10 @@ export function describeStatistic({ statistic, dogCount }: Band): string {
   const sample = `${dogCount} healthy dogs`;
   switch (statistic.type) {
     case "meanAndSd":
-      return `Mean ± 2 standard deviations, calculated from the study's mean of ${statistic.mean} and SD of ${statistic.sd} in ${sample}. It is not a reference interval.`;
+      return `Mean ± 2 standard deviations, calculated from the paper's mean of ${statistic.mean} and SD of ${statistic.sd} in ${sample}. It is not a reference interval.`;
     case "referenceInterval":
-      return `The study's reference interval, from ${sample}.`;
+      return `The paper's reference interval, from ${sample}.`;
     case "medianAndRange":
-      return `The study's range around a median of ${statistic.median} in ${sample}.`;
+      return `The paper's range around a median of ${statistic.median} in ${sample}.`;
   }
 }

@@ -30,7 +30,8 @@ const CARD_GAP = 12;
 const CARD_INSET = 13;
 const CHART_HEIGHT = 160;
 const TITLE_HEIGHT = 22;
-const CHANGES_HEIGHT = 68;
+const CHANGES_HEIGHT = 62;
+const CHART_MARGIN = 6;
 const LEGEND_HEIGHT = 28;
 const NOTE_BOX: TextBox = { width: CONTENT_WIDTH, fontSize: 11, lineHeight: 16, weight: "regular" };
 
@@ -39,7 +40,8 @@ export const TREND_STYLE = `
 .card { padding: ${CARD_INSET - 1}px; border: 1px solid ${palette.cardOutline}; border-radius: 12px; }
 .card h3 { display: flex; justify-content: space-between; font-size: 15px; line-height: ${TITLE_HEIGHT}px; }
 .card h3 span { font-size: 12px; font-weight: normal; }
-.changes { display: flex; justify-content: space-between; height: ${CHANGES_HEIGHT}px; padding-top: 6px; white-space: nowrap; }
+.card svg { margin-bottom: ${CHART_MARGIN}px; }
+.changes { display: flex; justify-content: space-between; height: ${CHANGES_HEIGHT}px; white-space: nowrap; }
 .changes b { font-size: 17px; line-height: 22px; }
 .legend { display: flex; align-items: center; height: ${LEGEND_HEIGHT}px; font-size: 11px; }
 .legend span { margin: 0 14px 0 4px; }`;
@@ -85,6 +87,7 @@ export function buildTrendSection({ studies, patient }: Report): ReportSection {
         2 * CARD_INSET +
         TITLE_HEIGHT +
         CHART_HEIGHT +
+        CHART_MARGIN +
         (changes ? CHANGES_HEIGHT : 0) +
         estimateTextHeight(bandSource, { ...NOTE_BOX, width: frame.width }),
     };

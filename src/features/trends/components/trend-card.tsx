@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Card } from "../../../components/card";
 import { palette, space } from "../../../theme/tokens";
@@ -10,6 +10,9 @@ import { SCORES, type ScoreKind } from "../../measurements/domain/scores";
 import { computeChanges, formatChanges, formatLatestScore } from "../domain/changes";
 import { TrendChart } from "./trend-chart";
 
+/** At a font scale of 1. With less room, the figures wrap. */
+const MIN_FIGURE_WIDTH = 76;
+
 interface TrendCardProps {
   /** Newest first. */
   studies: Measurement[];
@@ -19,6 +22,7 @@ interface TrendCardProps {
 
 export function TrendCard({ studies, kind, breed }: TrendCardProps): ReactElement {
   const { label } = SCORES[kind];
+  const { fontScale } = useWindowDimensions();
   const changes = computeChanges(studies, kind);
   return (
     <Card style={styles.card}>
@@ -37,7 +41,7 @@ export function TrendCard({ studies, kind, breed }: TrendCardProps): ReactElemen
               key={figure.label}
               accessible
               aria-label={`${label} ${figure.label.toLowerCase()}: ${figure.value}, ${figure.detail}`}
-              style={styles.figure}
+              style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}
             >
               <AppText variant="captionStrong" color="secondaryText">
                 {figure.label}
@@ -66,7 +70,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: space.sm,
+    gap: space.xs,
     paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: palette.actionTint,

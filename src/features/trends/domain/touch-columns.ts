@@ -9,25 +9,25 @@ export interface TouchColumn {
 }
 
 /**
- * Divides the range from 0 to `width` at the midpoints between `points`, which are ordered by `x`.
- * Points share a column when they have the same `x` or a column would be narrower than `minWidth`.
+ * Divides the range from 0 to `width` into columns of at least `minWidth`. `points` is ordered by
+ * `x`. Two neighbours share a column when no boundary fits in the middle half of their gap.
  */
 export function buildTouchColumns(
   points: ChartPoint[],
   width: number,
   minWidth: number,
 ): TouchColumn[] {
-  const columns: TouchColumn[] = [];
-  let left = 0;
-  let studies: Measurement[] = [];
+  const columns: TouchColumn[] = [{ left: 0, right: width, studies: [] }];
   for (const [index, point] of points.entries()) {
-    studies.push(point.study);
-    const next = points[index + 1];
-    const right = next ? (point.x + next.x) / 2 : width;
-    if (!next || (next.x > point.x && right - left >= minWidth && width - right >= minWidth)) {
-      columns.push({ left, right, studies });
-      left = right;
-      studies = [];
+    const column = columns.at(-1)!;
+    column.studies.push(point.study);
+
+    const gap = (points[index + 1]?.x ?? point.x) - point.x;
+    const minBoundary = Math.max(point.x + gap / 4, column.left + minWidth);
+    const maxBoundary = Math.min(point.x + (3 * gap) / 4, width - minWidth);
+    if (gap > 0 && minBoundary <= maxBoundary) {
+      column.right = Math.min(Math.max(point.x + gap / 2, minBoundary), maxBoundary);
+      columns.push({ left: column.right, right: width, studies: [] });
     }
   }
   return columns;
