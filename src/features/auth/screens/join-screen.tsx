@@ -2,6 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
 import { ErrorNotice, Notice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
@@ -49,12 +51,14 @@ export function JoinScreen({ navigation }: AuthScreenProps<"Join">): ReactElemen
         control={form.control}
         name="clinicId"
         label="Clinic ID"
+        placeholder="6 to 12 letters and digits"
         {...buildNextKeyProps(() => form.setFocus("inviteCode"))}
       />
       <CodeField
         control={form.control}
         name="inviteCode"
         label="Invite code"
+        placeholder="8 letters and digits"
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
@@ -70,6 +74,11 @@ export function JoinScreen({ navigation }: AuthScreenProps<"Join">): ReactElemen
         isCompact
         onPress={() => navigation.navigate("SignIn", undefined, { pop: true })}
       />
+      <AppText variant="caption" color="mutedText" align="center" style={styles.footnote}>
+        For veterinary professionals. Vertecor measures; it does not diagnose.
+      </AppText>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ footnote: { marginTop: "auto" } });

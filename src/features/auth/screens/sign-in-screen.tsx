@@ -36,7 +36,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<"SignIn">): 
       ) : (
         <>
           <BrandCard />
-          <FormIntro title="Sign in" message="Use the email and password of your account." />
+          <FormIntro title="Sign in" />
           {session?.cause === "expired" && (
             <Notice
               tone="warning"

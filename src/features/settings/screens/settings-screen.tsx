@@ -29,7 +29,6 @@ export function SettingsScreen(): ReactElement {
   const refreshProfile = useRefreshProfile();
   const waitingChangeCount = useWaitingChangeCount();
   const [isSigningOut, setIsSigningOut] = useState(false);
-  const isAdmin = profile.role === "admin";
 
   useFocusEffect(useCallback(() => void refreshProfile(), [refreshProfile]));
 
@@ -43,13 +42,17 @@ export function SettingsScreen(): ReactElement {
           <MenuRow label="Name" value={profile.clinic.name} />
           <MenuRow label="Clinic ID" value={profile.clinic.id} />
           <MenuRow label="Tier" value={tier === "pro" ? "Pro" : "Free"} />
-          {isAdmin && (
-            <MenuRow icon={Ticket} label="Invite codes" onPress={() => navigate("Invites")} />
-          )}
-          {isAdmin && <MenuRow icon={Users} label="Members" onPress={() => navigate("Members")} />}
         </MenuGroup>
       </Section>
       <UsageSection />
+      {profile.role === "admin" && (
+        <Section title="Administration">
+          <MenuGroup>
+            <MenuRow icon={Ticket} label="Invite codes" onPress={() => navigate("Invites")} />
+            <MenuRow icon={Users} label="Members" onPress={() => navigate("Members")} />
+          </MenuGroup>
+        </Section>
+      )}
       <SyncSettingsSection />
       <Section title="Help">
         <MenuGroup>
