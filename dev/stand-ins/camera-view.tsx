@@ -32,6 +32,8 @@ export function CameraView({ ref, isActive, onUnavailable }: CameraViewProps): R
         position: "absolute",
         width: "100%",
         height: "100%",
+        boxSizing: "border-box",
+        padding: "4.5%",
         objectFit: "contain",
         background: "#000",
         opacity: isActive ? 1 : 0.5,

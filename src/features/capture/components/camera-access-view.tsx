@@ -27,7 +27,7 @@ interface CameraAccessViewProps {
   onRequestAccess: () => void;
 }
 
-/** Stands in the place of the live view. Import stays available below it. */
+/** Replaces the live view. Import stays available below it. */
 export function CameraAccessView({ status, onRequestAccess }: CameraAccessViewProps): ReactElement {
   const { permissions } = useServices();
   const opening = useMutation({ mutationFn: () => permissions.openSettings() });

@@ -1,26 +1,25 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
 import { Card } from "../../../components/card";
-import { FormDateField } from "../../../components/date-field";
-import { Notice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
-import { FormTextField } from "../../../components/text-field";
 import { useShowToast } from "../../../components/toast";
 import { useUnsavedChangesGuard } from "../../../components/unsaved-changes-guard";
 import { getErrorMessage, RecordDeletedError } from "../../../core/errors";
 import { useFormSubmission } from "../../../core/use-form-submission";
 import { useMainNavigation } from "../../../navigation/routes";
 import { space } from "../../../theme/tokens";
+import { StudyFormFields } from "../../measurements/components/study-form-fields";
 import { formatScore, SCORE_KINDS, SCORES } from "../../measurements/domain/scores";
 import type { Capture, CaptureResult } from "../domain/capture";
 import { saveFormSchema } from "../domain/save-form";
 import { useCaptureStore } from "../store/capture-context";
 import { CaptureThumbnail } from "./capture-thumbnail";
 import { DELETED_MESSAGE, PatientField } from "./patient-field";
+import { PinnedNotice } from "./pinned-notice";
 
 interface SaveResultFormProps {
   capture: Capture;
@@ -46,6 +45,7 @@ export function SaveResultForm({ capture, result, patientId }: SaveResultFormPro
   );
 
   const { submitForm, isSubmitting, error } = useFormSubmission(form, async (details) => {
+    Keyboard.dismiss();
     await saveCapture(capture.id, details);
     showToast("Result saved");
     if (navigation.isFocused()) {
@@ -65,7 +65,7 @@ export function SaveResultForm({ capture, result, patientId }: SaveResultFormPro
       footer={
         <>
           {error !== null && (
-            <Notice
+            <PinnedNotice
               tone="error"
               title="Not saved yet. The result stays on this phone."
               message={
@@ -93,13 +93,7 @@ export function SaveResultForm({ capture, result, patientId }: SaveResultFormPro
         name="patientId"
         render={({ field }) => <PatientField patientId={field.value} onChange={field.onChange} />}
       />
-      <FormDateField
-        control={control}
-        name="studyDate"
-        label="Study date"
-        hint="The day the radiograph was taken."
-      />
-      <FormTextField control={control} name="note" label="Note" isOptional multiline />
+      <StudyFormFields control={control} />
       {guard.dialog}
     </ScreenLayout>
   );

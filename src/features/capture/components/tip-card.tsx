@@ -1,11 +1,13 @@
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Card } from "../../../components/card";
 import { cornerRadius, palette, space } from "../../../theme/tokens";
 import { DRAWING_HEIGHT, DRAWING_WIDTH, TipDrawing, type PhotoFault } from "./tip-drawing";
+
+const MIN_TEXT_WIDTH = 110;
 
 export interface Tip {
   fault: PhotoFault;
@@ -28,13 +30,14 @@ function Example({ fault }: { fault: PhotoFault | null }): ReactElement {
 }
 
 export function TipCard({ fault, title, message }: Tip): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.examples}>
         <Example fault={null} />
         <Example fault={fault} />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" variant="heading">
           {title}
         </AppText>
@@ -47,7 +50,7 @@ export function TipCard({ fault, title, message }: Tip): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", padding: space.md },
+  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", padding: space.md },
   examples: { width: "50%", flexDirection: "row", gap: space.sm },
   example: { flex: 1, aspectRatio: DRAWING_WIDTH / DRAWING_HEIGHT },
   drawing: { position: "absolute", inset: 0, overflow: "hidden", borderRadius: space.sm },
@@ -60,5 +63,5 @@ const styles = StyleSheet.create({
     borderColor: palette.card,
     borderRadius: cornerRadius.round,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

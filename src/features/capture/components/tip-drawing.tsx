@@ -11,12 +11,12 @@ import {
   VERTEBRA_RECTANGLES,
 } from "./thorax-paths";
 
-export type PhotoFault = "glare" | "offCentre" | "tilt" | "flash";
+export type PhotoFault = "glare" | "offCenter" | "tilt" | "flash";
 
 export const DRAWING_WIDTH = 520;
 export const DRAWING_HEIGHT = 440;
 
-const CENTRED = "translate(60 62)";
+const CENTERED = "translate(60 62)";
 
 function Thorax(): ReactElement {
   return (
@@ -46,8 +46,8 @@ function Radiograph({ transform }: { transform: string }): ReactElement {
 function Scene({ fault }: { fault: PhotoFault | null }): ReactElement {
   switch (fault) {
     case null:
-      return <Radiograph transform={CENTRED} />;
-    case "offCentre":
+      return <Radiograph transform={CENTERED} />;
+    case "offCenter":
       return <Radiograph transform="translate(230 -120) scale(1.35)" />;
     case "tilt":
       return (
@@ -62,7 +62,7 @@ function Scene({ fault }: { fault: PhotoFault | null }): ReactElement {
       return (
         <>
           <Rect width={DRAWING_WIDTH} height={DRAWING_HEIGHT} fill={palette.secondaryOnDark} />
-          <Radiograph transform={CENTRED} />
+          <Radiograph transform={CENTERED} />
           <Path
             d="M230 0h140L170 440H30ZM400 0h50L250 440h-50Z"
             fill={palette.onDark}
@@ -73,7 +73,7 @@ function Scene({ fault }: { fault: PhotoFault | null }): ReactElement {
     case "flash":
       return (
         <>
-          <Radiograph transform={CENTRED} />
+          <Radiograph transform={CENTERED} />
           {[150, 110, 75, 55].map((radius) => (
             <Circle key={radius} cx={250} cy={220} r={radius} fill={palette.onDark} opacity={0.4} />
           ))}

@@ -4,7 +4,6 @@ import { useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
-import { Notice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
 import type { CameraHandle } from "../../../core/services/media";
 import { useServices } from "../../../core/services/services";
@@ -14,6 +13,7 @@ import { usePatient } from "../../patients/store/patient-queries";
 import { CameraAccessView } from "../components/camera-access-view";
 import { CaptureControls } from "../components/capture-controls";
 import { FramingGuide } from "../components/framing-guide";
+import { PinnedNotice } from "../components/pinned-notice";
 import { useCaptureStore } from "../store/capture-context";
 import { useCameraAccess } from "../store/use-camera-access";
 import { useImageIntake } from "../store/use-image-intake";
@@ -70,7 +70,7 @@ export function CaptureScreen({ navigation, route }: MainScreenProps<"Capture">)
           <CameraAccessView status={status} onRequestAccess={requestAccess} />
         )}
         {problem && (
-          <Notice tone="error" title={problem.title} message={problem.message}>
+          <PinnedNotice tone="error" title={problem.title} message={problem.message}>
             {problem.cropAgain && (
               <Button
                 label="Crop again"
@@ -79,7 +79,7 @@ export function CaptureScreen({ navigation, route }: MainScreenProps<"Capture">)
                 onPress={problem.cropAgain}
               />
             )}
-          </Notice>
+          </PinnedNotice>
         )}
         {!problem && status === "granted" && (
           <AppText color="secondaryOnDark" align="center">

@@ -13,7 +13,7 @@ import { useTipsStore } from "../store/capture-context";
 
 const TIPS: Tip[] = [
   { fault: "glare", title: "Dark room", message: "Dim the lights so the screen has no glare." },
-  { fault: "offCentre", title: "Centre the image", message: "Keep all four edges in view." },
+  { fault: "offCenter", title: "Center the image", message: "Keep all four edges in view." },
   { fault: "tilt", title: "Face it squarely", message: "Hold the phone parallel to the screen." },
   { fault: "flash", title: "No flash", message: "Its reflection hides the heart and spine." },
 ];

@@ -2,12 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "../../../components/button";
-import { FormDateField } from "../../../components/date-field";
 import { ErrorNotice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
-import { FormTextField } from "../../../components/text-field";
 import { useUnsavedChangesGuard } from "../../../components/unsaved-changes-guard";
 import type { MainScreenProps } from "../../../navigation/routes";
+import { StudyFormFields } from "../components/study-form-fields";
 import { studyFieldsSchema } from "../domain/study-fields";
 import { useUpdateMeasurement } from "../store/measurement-mutations";
 
@@ -49,13 +48,7 @@ export function StudyEditorScreen({
         </>
       }
     >
-      <FormDateField
-        control={control}
-        name="studyDate"
-        label="Study date"
-        hint="The day the radiograph was taken."
-      />
-      <FormTextField control={control} name="note" label="Note" isOptional multiline />
+      <StudyFormFields control={control} />
       {guard.dialog}
     </ScreenLayout>
   );
