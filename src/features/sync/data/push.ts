@@ -10,7 +10,7 @@ import { listDeletions, prepareUpload, readOutbox } from "./outbox";
 import { runLocked, splitIntoBatches, throwIfAborted, type SyncRun } from "./sync-run";
 
 /** The server's limit for each list of a push. */
-const BATCH_SIZE = 200;
+export const PUSH_BATCH_SIZE = 200;
 
 async function pushBatch(run: SyncRun, changes: RecordSet): Promise<void> {
   const { api, account, signal } = run;
@@ -22,7 +22,7 @@ async function pushBatch(run: SyncRun, changes: RecordSet): Promise<void> {
 }
 
 async function pushDeletionBatches(run: SyncRun, deletions: Deletion[]): Promise<void> {
-  for (const batch of splitIntoBatches(deletions, BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(deletions, PUSH_BATCH_SIZE)) {
     await pushBatch(run, buildRecordSet({ deletions: batch }));
   }
 }
@@ -46,7 +46,7 @@ export async function pushChanges(run: SyncRun): Promise<void> {
     ["patient", patients],
     ["measurement", measurements],
   ] as const) {
-    for (const batch of splitIntoBatches(references, BATCH_SIZE)) {
+    for (const batch of splitIntoBatches(references, PUSH_BATCH_SIZE)) {
       run.reportProgress({ phase: "uploadingRecords", completedCount, totalCount });
       await pushBatch(
         run,
