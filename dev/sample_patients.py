@@ -52,7 +52,8 @@ def load_sample(engine: Engine, name: str) -> tuple[GrayImage, Landmarks]:
 
 def scale_heart(image: GrayImage, landmarks: Landmarks, scale: float) -> GrayImage:
     carina, apex = (np.array([end.x, end.y]) for end in (landmarks.carina_ventral, landmarks.apex))
-    pixels = np.dstack(np.indices(image.shape)[::-1])
+    rows, columns = np.indices(image.shape)
+    pixels = np.dstack([columns, rows])
     offsets = pixels - (carina + apex) / 2
     distances = np.linalg.norm(offsets, axis=2, keepdims=True) / np.linalg.norm(apex - carina)
     weights = np.exp(-((distances / SCALED_RADIUS) ** 6))

@@ -39,7 +39,7 @@ test("acceptance 7: a Pro user adds a manual entry, and VHS 20 is refused", asyn
 
   await vhsField.fill("10.4");
   await getButton(page, "Save").click();
-  const row = getButton(page, /, manual, VHS/);
+  const row = getButton(page, /^\d+ \w+ \d{4}, manual, VHS/);
   await expect(row).toContainText("10.4");
   await expect(row.getByText("manual", { exact: true })).toBeVisible();
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   cell: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs },
   dateCell: { flex: 8 },
   date: { flexShrink: 1 },
-  scoreCell: { flex: 5, columnGap: space.sm },
+  scoreCell: { flex: 5 },
 });
