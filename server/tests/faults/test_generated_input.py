@@ -25,6 +25,6 @@ schema = schemathesis.openapi.from_dict(json.loads(render_openapi()), config=con
 def test_no_input_causes_a_server_error(case, stack, account):
     response = case.call(base_url=stack.url, headers=account.headers, timeout=120)
 
-    assert response.status_code < 500, response.text
+    assert response.status_code < 500, f"{case.operation.label}: {response.text}"
     if response.status_code >= 400 and case.method != "HEAD":
         assert ErrorResponse.model_validate(response.json()).message
