@@ -69,7 +69,7 @@ export function TrendChart({ studies, kind, band }: TrendChartProps): ReactEleme
               onPress={() =>
                 column.studies.length === 1
                   ? openStudy(column.studies[0]!)
-                  : setListedStudies([...column.studies].reverse())
+                  : setListedStudies(column.studies)
               }
               style={({ pressed }) => [
                 styles.column,
@@ -95,7 +95,7 @@ function describeStudies(studies: Measurement[]): string {
   if (studies.length === 1) {
     return describeStudy(studies[0]!);
   }
-  const dates = new Set([studies[0]!.studyDate, studies.at(-1)!.studyDate]);
+  const dates = new Set([studies.at(-1)!.studyDate, studies[0]!.studyDate]);
   return `${studies.length} studies, ${[...dates].map(formatCalendarDate).join(" to ")}`;
 }
 
