@@ -6,6 +6,9 @@ import { heights, palette, space } from "../theme/tokens";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 
+/** Titles stay on one line and scale less than body text, as in the system's own bars. */
+const TITLE_MAX_FONT_SCALE = 1.4;
+
 export interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -41,6 +44,7 @@ export function TopBar({
             color={isDark ? "onDark" : "text"}
             align={onBack ? "center" : "left"}
             numberOfLines={1}
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -50,6 +54,7 @@ export function TopBar({
               color={isDark ? "secondaryOnDark" : "secondaryText"}
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
             >
               {subtitle}
             </AppText>
