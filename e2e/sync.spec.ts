@@ -72,6 +72,30 @@ async function readDerivedFiles(page: Page) {
   );
 }
 
+/** Records every request and socket from the next restart on. */
+async function recordTraffic(page: Page) {
+  const traffic: { url: string; content: string }[] = [];
+  page.on("websocket", (socket) => traffic.push({ url: socket.url(), content: "" }));
+  page.on("request", (request) => {
+    const content = [request.url(), JSON.stringify(request.headers()), request.postData()].join();
+    traffic.push({ url: request.url(), content });
+  });
+  // Chromium does not report the body of a form with a file, so the page reports the parts.
+  await page.exposeFunction("reportForm", (content: string) =>
+    traffic.push({ url: "form", content }),
+  );
+  await page.addInitScript(`{
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body instanceof FormData) {
+        reportForm([...body].map(([name, value]) => name + "=" + (value.name ?? value)).join());
+      }
+      send.call(this, body);
+    };
+  }`);
+  return traffic;
+}
+
 function countCloudFiles() {
   const directory = path.join(getStack().mediaDirectory, "images");
   const names = existsSync(directory) ? readdirSync(directory, { recursive: true }) : [];
@@ -182,12 +206,7 @@ test("sync: turning it off keeps local copies, and a later deletion still reache
 test("sync: with sync off, no request carries a patient record", async ({ page }) => {
   const details = { name: "Quillfeather", recordNo: "RX-90417", breed: "Otterhound" };
   const note = "Zygomatic remark";
-  const traffic: { url: string; content: string }[] = [];
-  page.on("websocket", (socket) => traffic.push({ url: socket.url(), content: "" }));
-  page.on("request", (request) => {
-    const content = [request.url(), JSON.stringify(request.headers()), request.postData()].join();
-    traffic.push({ url: request.url(), content });
-  });
+  const traffic = await recordTraffic(page);
   const clinic = await createClinic({ tier: "pro" });
   const [patientId] = await signIn(page, clinic.admin, [
     { ...details, studies: [{ source: "manual", note }] },
@@ -203,6 +222,7 @@ test("sync: with sync off, no request carries a patient record", async ({ page }
 
   const apiRoutes = traffic.flatMap(({ url }) => /\/api\/(\w+)/.exec(url)?.[1] ?? []);
   expect(new Set(apiRoutes)).toEqual(new Set(["me", "analysis"]));
+  expect(traffic.filter(({ url }) => url === "form")).toHaveLength(1);
   const privateValues = [...Object.values(details), note, patientId!];
   expect(
     traffic.filter(({ content }) => privateValues.some((value) => content.includes(value))),

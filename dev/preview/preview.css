@@ -52,3 +52,8 @@ body,
 body:has(.phone-frame) {
   background: #dbe5ea;
 }
+
+/* react-native-web ignores a switch's `thumbColor` while it is on. */
+div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+  background-color: #fff !important;
+}

@@ -23,7 +23,7 @@ async function openSettings() {
 
 async function toggleSync(value: boolean) {
   await openSettings();
-  fireEvent(await screen.findByRole("switch", { name: "Cloud sync" }), "valueChange", value);
+  fireEvent(await screen.findByRole("switch", { name: /^Cloud sync/ }), "valueChange", value);
 }
 
 test("turning sync on says who will see what, then uploads existing records", async () => {

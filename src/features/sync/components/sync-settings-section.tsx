@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { Pressable, StyleSheet, Switch } from "react-native";
 import { useProfile } from "../../../account/account-context";
 import { AppText } from "../../../components/app-text";
 import { Card } from "../../../components/card";
@@ -20,27 +20,35 @@ export function SyncSettingsSection(): ReactElement {
   const toggle = useMutation({ mutationFn: setEnabled, onSuccess: () => setRequestedValue(null) });
   const ToggleDialog = requestedValue ? TurnOnDialog : TurnOffDialog;
 
+  function requestValue(value: boolean): void {
+    toggle.reset();
+    setRequestedValue(value);
+  }
+
   return (
     <Section title="Cloud sync">
       <Card>
-        <View style={styles.toggleRow}>
+        {/* Enlarges the touch target. Screen readers use the switch itself. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          disabled={!isLoaded}
+          onPress={() => requestValue(!isEnabled)}
+          style={styles.toggleRow}
+        >
           <AppText variant="bodyStrong" style={styles.toggleLabel}>
             Sync with your clinic
           </AppText>
           <Switch
-            aria-label="Cloud sync"
+            aria-label="Cloud sync with your clinic"
             value={isEnabled}
             disabled={!isLoaded}
-            hitSlop={space.md}
             trackColor={{ false: palette.fieldOutline, true: palette.action }}
             thumbColor={palette.card}
             ios_backgroundColor={palette.fieldOutline}
-            onValueChange={(value) => {
-              toggle.reset();
-              setRequestedValue(value);
-            }}
+            onValueChange={requestValue}
           />
-        </View>
+        </Pressable>
         <AppText color="secondaryText">
           {isEnabled
             ? `Patients, measurements and images are shared with every member of ${clinic.name}.`
