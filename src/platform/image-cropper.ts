@@ -50,7 +50,7 @@ async function openCropScreen(source: SourceImage, maxSide: number): Promise<Cro
     compressImageMaxWidth: maxSide,
     compressImageMaxHeight: maxSide,
     compressImageQuality: JPEG_QUALITY,
-    cropperToolbarTitle: "Frame the chest",
+    cropperToolbarTitle: "Keep all four edges",
     cropperChooseText: "Measure",
     cropperChooseColor: palette.longAxis,
     cropperCancelColor: palette.onDark,

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Notice } from "../../../components/notice";
 
-const MAX_WINDOW_FRACTION = 1 / 3;
+const MAX_WINDOW_FRACTION = 0.36;
 
 /** A `Notice` outside the screen's scroll view. With large text it scrolls instead of overflowing. */
 export function PinnedNotice(props: ComponentProps<typeof Notice>): ReactElement {
