@@ -68,3 +68,13 @@ test("rejects with TimeoutError when no response arrives", async () => {
 
   await assertion;
 });
+
+test("sends no request when the signal is already aborted", async () => {
+  const { services, api } = createTestClient();
+  const controller = new AbortController();
+  controller.abort();
+
+  await expect(api.routes.GET("/me", { signal: controller.signal })).rejects.toThrow(NetworkError);
+
+  expect(services.http.requests).toEqual([]);
+});

@@ -63,8 +63,12 @@ export function createApiClient(
 
   async function fetchWithTimeout(request: Request): Promise<Response> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    request.signal.addEventListener("abort", () => controller.abort());
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    request.signal.addEventListener("abort", abortRequest);
+    if (request.signal.aborted) {
+      abortRequest();
+    }
     try {
       return await services.fetch(request, { signal: controller.signal });
     } catch (error) {
@@ -73,6 +77,8 @@ export function createApiClient(
       throw hasTimedOut ? new TimeoutError(message) : new NetworkError(message);
     } finally {
       clearTimeout(timer);
+      // In React Native `request.signal` is the caller's own signal, which outlives the request.
+      request.signal.removeEventListener("abort", abortRequest);
     }
   }
 
