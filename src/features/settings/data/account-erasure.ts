@@ -1,3 +1,5 @@
+import { getAccountKey } from "../../../account/account";
+import type { Profile } from "../../../core/api/types";
 import { getDatabaseName } from "../../../core/database/record-store";
 import type { Services } from "../../../core/services/services";
 
@@ -16,6 +18,19 @@ async function deleteAllRows(services: StorageServices, accountKey: string): Pro
   } finally {
     await database.close();
   }
+}
+
+/**
+ * Returns the user's account keys on this device, those of former clinics included. An account
+ * with records has key-value entries: its sync queue or its sync settings.
+ */
+export async function listAccountKeys(
+  { keyValueStore }: StorageServices,
+  profile: Profile,
+): Promise<string[]> {
+  const prefixes = (await keyValueStore.getAllKeys()).map((key) => key.split("/")[0]!);
+  const storedKeys = prefixes.filter((prefix) => prefix.endsWith(profile.userId));
+  return [...new Set([getAccountKey(profile), ...storedKeys])];
 }
 
 /** Deletes the rows, files and key-value entries of `accountKey`. It is idempotent. */

@@ -93,6 +93,20 @@ test("account deletion erases this account's local data and no other's", async (
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 
+test("account deletion erases the user's local data from a former clinic", async () => {
+  const { services, profile: currentProfile } = await createSignedInDevice();
+  const profile = { ...currentProfile, clinic: { ...currentProfile.clinic, id: "FORMERCLINIC" } };
+  const account = await openAccount(services, profile);
+  const patientId = await savePatientWithStudy({ services, profile, account });
+  services.http.setRoute("POST /me/delete", () => ({}));
+  await renderApp(services);
+
+  await submitAccountDeletion();
+
+  await waitFor(async () => expect(await account.patients.getPatient(patientId)).toBeNull());
+  expect(await services.files.listFiles()).toEqual([]);
+});
+
 test.each([
   ["invalid_credentials", "The password is incorrect."],
   ["last_admin", "The clinic needs an administrator."],

@@ -1,8 +1,13 @@
 import { useEffect } from "react";
-import { useAccount, useApi } from "../../../account/account-context";
+import { useApi, useProfile } from "../../../account/account-context";
 import { useServices, type Services } from "../../../core/services/services";
 import { useSessionStore } from "../../auth/store/session-context";
-import { eraseAccount, runScheduledErasures, scheduleErasure } from "../data/account-erasure";
+import {
+  eraseAccount,
+  listAccountKeys,
+  runScheduledErasures,
+  scheduleErasure,
+} from "../data/account-erasure";
 
 function logErasureFailure(error: unknown): void {
   console.warn("Erasing a deleted account's local data failed", error);
@@ -12,14 +17,19 @@ function logErasureFailure(error: unknown): void {
 export function useDeleteAccount(): (password: string) => Promise<void> {
   const services = useServices();
   const { routes } = useApi();
-  const { accountKey } = useAccount();
+  const profile = useProfile();
   const endSession = useSessionStore((state) => state.endSession);
 
   return async (password) => {
+    const accountKeys = await listAccountKeys(services, profile);
     await routes.POST("/me/delete", { body: { password } });
-    await scheduleErasure(services, accountKey).catch(logErasureFailure);
+    for (const accountKey of accountKeys) {
+      await scheduleErasure(services, accountKey).catch(logErasureFailure);
+    }
     await endSession("deleted");
-    await eraseAccount(services, accountKey).catch(logErasureFailure);
+    for (const accountKey of accountKeys) {
+      await eraseAccount(services, accountKey).catch(logErasureFailure);
+    }
   };
 }
 
