@@ -55,3 +55,12 @@ test("deleteMeasurement deletes the image files", async () => {
 
   expect(await device.services.files.listFiles()).toEqual([]);
 });
+
+test("an update without changes keeps updatedAt", async () => {
+  const { measurements, patient } = await createDeviceWithPatient();
+  const { id, updatedAt } = await measurements.createMeasurement(buildAutoMeasurement(patient.id));
+
+  await measurements.updateMeasurement(id, {});
+
+  expect(await measurements.getMeasurement(id)).toMatchObject({ updatedAt });
+});

@@ -18,6 +18,7 @@ export interface MeasurementRepository {
   getMeasurement(id: string): Promise<Measurement | null>;
   /** The caller makes the `id`. A second call with the same `id` returns the first result. */
   createMeasurement(measurement: NewMeasurement): Promise<Measurement>;
+  /** Empty `changes` write nothing, so they cannot win a sync conflict. */
   updateMeasurement(id: string, changes: MeasurementChanges): Promise<Measurement>;
   /** Also deletes the measurement's image files. */
   deleteMeasurement(id: string): Promise<void>;
@@ -72,6 +73,9 @@ export function createMeasurementRepository(
         const measurement = await getMeasurement(id);
         if (measurement === null) {
           throw new RecordDeletedError(`Measurement ${id} does not exist`);
+        }
+        if (Object.keys(changes).length === 0) {
+          return measurement;
         }
         const updatedAt = getNextTimestamp(store.getCurrentTime(), measurement.updatedAt);
         return writeMeasurement({ ...measurement, ...changes, updatedAt });

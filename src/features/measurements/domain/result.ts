@@ -2,7 +2,7 @@ import { formatCalendarDate, type CalendarDate } from "../../../core/calendar-da
 import type { PatientDetails } from "../../patients/domain/patient";
 import { hasWarning, type Analysis, type Measurement } from "./measurement";
 import { REASON_ADVICE, type ReasonAdvice } from "./reasons";
-import { formatScore, SCORE_KINDS, SCORES, type ScoreKind } from "./scores";
+import { describeScores, type ScoreKind } from "./scores";
 
 /** The part of a measurement that exists before it is saved. */
 export type Result = Pick<Measurement, "vhs" | "vlas" | "analysis" | "image">;
@@ -57,11 +57,8 @@ export function formatResultLine(
   const { analysis } = result;
   const warning = getWarning(analysis);
   const subject = [formatCalendarDate(studyDate), patient?.name, patient?.recordNo].filter(Boolean);
-  const scores = SCORE_KINDS.filter((kind) => result[kind] !== null).map(
-    (kind) => `${SCORES[kind].label} ${formatScore(result[kind])}`,
-  );
   const sentences = [
-    `${subject.join(", ")}: ${scores.join(", ")}.`,
+    `${subject.join(", ")}: ${describeScores(result).join(", ")}.`,
     analysis === null
       ? "Manual entry."
       : `Vertecor model ${analysis.modelVersion}, confidence ${formatConfidence(analysis).toLowerCase()}.`,

@@ -149,3 +149,12 @@ test("createPatient writes nothing when the change cannot be queued", async () =
 
   expect(await searchNames(account, "")).toEqual([]);
 });
+
+test("an update without changes keeps updatedAt", async () => {
+  const { patients } = (await createSignedInDevice()).account;
+  const { id, updatedAt } = await patients.createPatient(buildPatientDetails());
+
+  await patients.updatePatient(id, {});
+
+  expect(await patients.getPatient(id)).toMatchObject({ updatedAt });
+});

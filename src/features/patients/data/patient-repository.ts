@@ -25,6 +25,7 @@ export interface PatientRepository {
   getPatient(id: string): Promise<Patient | null>;
   findByRecordNo(recordNo: string): Promise<Patient[]>;
   createPatient(details: PatientDetails): Promise<Patient>;
+  /** Empty `changes` write nothing, so they cannot win a sync conflict. */
   updatePatient(id: string, changes: Partial<PatientDetails>): Promise<Patient>;
   /** Also deletes the patient's measurements and image files. */
   deletePatient(id: string): Promise<void>;
@@ -120,6 +121,9 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
         const patient = await getPatient(id);
         if (patient === null) {
           throw new RecordDeletedError(`Patient ${id} does not exist`);
+        }
+        if (Object.keys(changes).length === 0) {
+          return patient;
         }
         const updatedAt = getNextTimestamp(store.getCurrentTime(), patient.updatedAt);
         return writePatient({ ...patient, ...changes, updatedAt });
