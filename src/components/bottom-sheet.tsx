@@ -1,9 +1,10 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, space } from "../theme/tokens";
 import { AppText } from "./app-text";
+import { FormScrollView } from "./form-scroll-view";
 import { IconButton } from "./icon-button";
 import { ScrimModal } from "./scrim-modal";
 
@@ -35,9 +36,7 @@ export function BottomSheet({
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           children
         )}

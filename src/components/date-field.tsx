@@ -18,12 +18,7 @@ interface DateFieldProps extends FieldFrameProps {
 }
 
 /** Selects today or an earlier date with the platform's picker. */
-export function DateField({
-  value,
-  onChange,
-  onClear,
-  ...frameProps
-}: DateFieldProps): ReactElement {
+function DateField({ value, onChange, onClear, ...frameProps }: DateFieldProps): ReactElement {
   const { DatePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = value === null ? "Choose a date" : formatCalendarDate(value);

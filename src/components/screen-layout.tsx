@@ -1,14 +1,20 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { useContext, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import { useContext, useState, type ReactElement, type ReactNode } from "react";
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, space } from "../theme/tokens";
+import { FormScrollView } from "./form-scroll-view";
 import { TopBar, type TopBarProps } from "./top-bar";
+
+/** The scroll offset at which a heading at the top of the content is out of sight. */
+const TITLE_SWAP_OFFSET = 48;
 
 interface ScreenLayoutProps extends Omit<TopBarProps, "title"> {
   /** Without it the screen has no top bar. */
   title?: string;
+  /** Replaces `title` once the heading that starts the content has scrolled away. */
+  scrolledTitle?: string;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /** Pass false when `children` scroll themselves, as a `FlatList` does, or fill the screen. */
@@ -19,6 +25,7 @@ interface ScreenLayoutProps extends Omit<TopBarProps, "title"> {
 /** The frame of every screen: status bar, safe areas, top bar, keyboard avoidance and footer. */
 export function ScreenLayout({
   title,
+  scrolledTitle,
   footer,
   isScrollable = true,
   isDark = false,
@@ -29,6 +36,7 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, isDark && styles.darkScreen]}>
@@ -36,13 +44,22 @@ export function ScreenLayout({
       {title === undefined ? (
         <View style={{ height: insets.top }} />
       ) : (
-        <TopBar title={title} isDark={isDark} {...topBarProps} />
+        <TopBar
+          title={isScrolled ? (scrolledTitle ?? title) : title}
+          isDark={isDark}
+          {...topBarProps}
+        />
       )}
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScrollView
+            onScroll={({ nativeEvent }) =>
+              setIsScrolled(nativeEvent.contentOffset.y > TITLE_SWAP_OFFSET)
+            }
+            contentContainerStyle={styles.content}
+          >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -21,6 +22,8 @@ interface ScrimModalProps {
 /** The dimmed backdrop of dialogs and sheets. It is open while mounted. */
 export function ScrimModal({ onClose, style, children }: ScrimModalProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  // `KeyboardAvoidingView` does not know of a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from "r
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_FONT_SCALE, palette } from "../theme/tokens";
 import { FieldFrame, fieldStyles, type FieldFrameProps } from "./field-frame";
+import { useRevealAboveKeyboard } from "./form-scroll-view";
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, "style"> {
   ref?: Ref<TextInput>;
@@ -21,9 +22,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRevealAboveKeyboard(isFocused);
   return (
     <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error}>
       <View
+        ref={boxRef}
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,

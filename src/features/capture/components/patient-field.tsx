@@ -1,6 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactElement } from "react";
-import { Keyboard, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { FieldFrame, fieldStyles } from "../../../components/field-frame";
 import { palette, space } from "../../../theme/tokens";
@@ -29,10 +29,7 @@ export function PatientField({ patientId, onChange }: PatientFieldProps): ReactE
       <Pressable
         role="button"
         aria-label={`Patient: ${text}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
         style={({ pressed }) => [
           fieldStyles.box,
           styles.box,

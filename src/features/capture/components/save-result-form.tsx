@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
 import { Card } from "../../../components/card";
+import { Notice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
 import { useShowToast } from "../../../components/toast";
 import { useUnsavedChangesGuard } from "../../../components/unsaved-changes-guard";
@@ -13,6 +14,7 @@ import { useFormSubmission } from "../../../core/use-form-submission";
 import { useMainNavigation } from "../../../navigation/routes";
 import { space } from "../../../theme/tokens";
 import { StudyFormFields } from "../../measurements/components/study-form-fields";
+import { getWarning } from "../../measurements/domain/result";
 import { formatScore, SCORE_KINDS, SCORES } from "../../measurements/domain/scores";
 import type { Capture, CaptureResult } from "../domain/capture";
 import { saveFormSchema } from "../domain/save-form";
@@ -31,6 +33,7 @@ export function SaveResultForm({ capture, result, patientId }: SaveResultFormPro
   const navigation = useMainNavigation();
   const saveCapture = useCaptureStore((state) => state.saveCapture);
   const showToast = useShowToast();
+  const warning = getWarning(result.analysis);
 
   const storedFields = { studyDate: capture.details.studyDate, note: capture.details.note ?? "" };
   const form = useForm({
@@ -88,6 +91,13 @@ export function SaveResultForm({ capture, result, patientId }: SaveResultFormPro
           </View>
         ))}
       </Card>
+      {warning && (
+        <Notice
+          tone="warning"
+          title={warning.title}
+          message="This warning is saved with the result."
+        />
+      )}
       <Controller
         control={control}
         name="patientId"

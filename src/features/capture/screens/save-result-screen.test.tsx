@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildProfile } from "../../../../test/builders";
 import {
   createMeasuringDevice,
@@ -6,9 +6,9 @@ import {
   importImage,
   restartApp,
 } from "../../../../test/capture-flow";
-import { SAVE_ROUTE } from "../../../../test/fakes/analysis-server";
+import { buildDoneStatus, SAVE_ROUTE, STATUS_ROUTE } from "../../../../test/fakes/analysis-server";
 import { buildErrorResponse } from "../../../../test/fakes/http";
-import { fillField, pressButton, renderApp } from "../../../../test/render-app";
+import { fillField, pickDate, pressButton, renderApp } from "../../../../test/render-app";
 import { LIMIT_MESSAGE } from "../../usage/domain/quota";
 
 /** Measures from Biscuit's detail screen and opens the save form. */
@@ -27,7 +27,7 @@ async function openSaveForm(profile = buildProfile()) {
 test("saves the date and note, and opens the patient with Back leading to Patients", async () => {
   const { listStudies } = await openSaveForm();
   await pressButton(/^Study date/);
-  fireEvent.changeText(screen.getByLabelText("Date picker"), "2024-05-01");
+  await pickDate("2024-05-01");
   await fillField("Note", " Murmur 3/6 ");
 
   await pressButton("Save");
@@ -54,6 +54,19 @@ test("saves to a patient created in the picker", async () => {
   await findHeading("Patient");
   const search = { text: "Pepper", limit: 1, offset: 0 };
   expect(await account.patients.searchPatients(search)).toMatchObject([{ vhs: 10.3 }]);
+});
+
+test("repeats a result's warning beside its scores", async () => {
+  const { services, server } = await createMeasuringDevice();
+  const body = buildDoneStatus({ confidence: 0.4, reason: "glare" });
+  server.answerOnce(STATUS_ROUTE, () => ({ body }));
+  await importImage(services);
+
+  await pressButton("Save to patient");
+  await pressButton(/^Biscuit/);
+
+  await findHeading("Save result");
+  expect(screen.getByText("Glare hides part of the image")).toBeOnTheScreen();
 });
 
 test("saves the result of the seventh preview", async () => {

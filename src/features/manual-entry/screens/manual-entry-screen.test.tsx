@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildProfile } from "../../../../test/builders";
 import { openPatientDetail } from "../../../../test/patient-screens";
-import { fillField, pressButton } from "../../../../test/render-app";
+import { fillField, pickDate, pressButton } from "../../../../test/render-app";
 
 async function openManualEntry() {
   const device = await openPatientDetail(buildProfile({ tier: "pro" }));
@@ -12,7 +12,7 @@ async function openManualEntry() {
 test("saves an entry offline and lists it with the manual label", async () => {
   const { services } = await openManualEntry();
   await pressButton(/^Study date/);
-  fireEvent.changeText(screen.getByLabelText("Date picker"), "2024-05-01");
+  await pickDate("2024-05-01");
   await fillField("VHS", "10,4");
   await act(async () => services.network.setOnline(false));
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
-import { Controller } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useTier } from "../../../account/account-context";
 import { AppText } from "../../../components/app-text";
 import { Button } from "../../../components/button";
-import { DateField } from "../../../components/date-field";
+import { FormDateField } from "../../../components/date-field";
 import { ErrorNotice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
 import { FormTextField } from "../../../components/text-field";
@@ -73,18 +72,7 @@ function ManualEntryEditor({ patient }: { patient: Patient }): ReactElement {
           Enter VHS, VLAS or both. Scores are kept to one decimal.
         </AppText>
       </View>
-      <Controller
-        control={form.control}
-        name="studyDate"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Study date"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={form.control} name="studyDate" label="Study date" />
       <View style={styles.scores}>
         {SCORE_KINDS.map((kind) => (
           <View key={kind} style={styles.score}>

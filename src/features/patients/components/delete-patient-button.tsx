@@ -1,6 +1,5 @@
 import Trash from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
-import { Keyboard } from "react-native";
 import { Button } from "../../../components/button";
 import { ConfirmDialog } from "../../../components/confirm-dialog";
 import { formatCount } from "../../../core/text";
@@ -23,7 +22,6 @@ export function DeletePatientButton({
   const studies = studyCount ? formatCount(studyCount, "study", "studies") : "any studies";
 
   function openConfirmation(): void {
-    Keyboard.dismiss();
     deletion.reset();
     setIsConfirming(true);
   }

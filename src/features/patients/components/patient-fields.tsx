@@ -3,7 +3,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { ChipGroup } from "../../../components/chip-group";
-import { DateField } from "../../../components/date-field";
+import { FormDateField } from "../../../components/date-field";
 import { Notice } from "../../../components/notice";
 import { FormTextField } from "../../../components/text-field";
 import { space } from "../../../theme/tokens";
@@ -65,20 +65,7 @@ export function PatientFields({ form, patientId }: PatientFieldsProps): ReactEle
           />
         )}
       />
-      <Controller
-        control={control}
-        name="birthDate"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Birth date"
-            isOptional
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-            onClear={() => field.onChange(null)}
-          />
-        )}
-      />
+      <FormDateField control={control} name="birthDate" label="Birth date" isOptional />
       <FormTextField
         control={control}
         name="weightKg"

@@ -128,5 +128,5 @@ export function PatientList({
 const styles = StyleSheet.create({
   search: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   header: { gap: space.sm },
-  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xxl },
 });

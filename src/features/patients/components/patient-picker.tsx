@@ -1,8 +1,9 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BottomSheet } from "../../../components/bottom-sheet";
 import { Button } from "../../../components/button";
+import { FormScrollView } from "../../../components/form-scroll-view";
 import { ErrorNotice, Notice } from "../../../components/notice";
 import { palette, space } from "../../../theme/tokens";
 import { toFormValues } from "../domain/patient-form";
@@ -58,9 +59,9 @@ export function PatientPicker({
   }
   return (
     <BottomSheet title="New patient" onClose={leaveForm} isScrollable={false}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <FormScrollView contentContainerStyle={styles.fields}>
         <PatientFields form={form} patientId={null} />
-      </ScrollView>
+      </FormScrollView>
       <View style={styles.footer}>
         {step === "creating" ? (
           <>

@@ -1,12 +1,9 @@
 import Rows2 from "lucide-react-native/icons/rows-2";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "../../../components/button";
-import { PressableCard } from "../../../components/card";
 import { Section } from "../../../components/section";
 import { useMainNavigation } from "../../../navigation/routes";
-import { space } from "../../../theme/tokens";
-import { describeStudy, StudySummary } from "../../measurements/components/study-summary";
+import { StudyCard } from "../../measurements/components/study-card";
 import type { Measurement } from "../../measurements/domain/measurement";
 import { CollapsibleRows } from "./collapsible-rows";
 
@@ -48,21 +45,3 @@ export function StudyList({ patientId, studies }: StudyListProps): ReactElement 
     </Section>
   );
 }
-
-export function StudyCard({
-  study,
-  onPress,
-}: {
-  study: Measurement;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <PressableCard label={describeStudy(study)} onPress={onPress} style={styles.card}>
-      <StudySummary measurement={study} />
-    </PressableCard>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { padding: space.md },
-});

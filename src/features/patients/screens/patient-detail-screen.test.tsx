@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   buildAnalysis,
   buildAutoMeasurement,
@@ -19,6 +19,16 @@ test("locks manual entry and PDF export on the free tier", async () => {
   expect(await screen.findByRole("button", { name: "Add manual entry" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Export PDF" })).toBeDisabled();
   expect(screen.getByText(/locked on the free tier/)).toBeOnTheScreen();
+});
+
+test("the top bar takes the dog's name once the header has scrolled away", async () => {
+  await openPatientDetail(buildProfile());
+  const header = await screen.findByRole("heading", { name: "Biscuit" });
+
+  fireEvent.scroll(header, { nativeEvent: { contentOffset: { y: 200 } } });
+
+  expect(screen.getAllByRole("heading", { name: "Biscuit" })).toHaveLength(2);
+  expect(screen.queryByRole("heading", { name: "Patient" })).toBeNull();
 });
 
 test("disables Measure new at the monthly limit", async () => {

@@ -29,6 +29,7 @@ export function PatientDetailScreen({
       {(patient) => (
         <ScreenLayout
           title={TITLE}
+          scrolledTitle={patient.name}
           onBack={navigation.goBack}
           action={
             <IconButton

@@ -6,10 +6,10 @@ import { formatCalendarDate } from "../../../core/calendar-date";
 import { useMainNavigation } from "../../../navigation/routes";
 import { cornerRadius, fontFamily, heights, palette } from "../../../theme/tokens";
 import type { ScoreRange } from "../../breeds/domain/bands";
+import { StudyCard } from "../../measurements/components/study-card";
 import { describeStudy } from "../../measurements/components/study-summary";
 import type { Measurement } from "../../measurements/domain/measurement";
 import { SCORES, type ScoreKind } from "../../measurements/domain/scores";
-import { StudyCard } from "../../patients/components/study-list";
 import { buildChart } from "../domain/chart";
 import { buildTouchColumns } from "../domain/touch-columns";
 

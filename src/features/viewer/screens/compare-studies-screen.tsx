@@ -5,13 +5,12 @@ import { useSharedValue } from "react-native-reanimated";
 import { AppText } from "../../../components/app-text";
 import { BottomSheet } from "../../../components/bottom-sheet";
 import { Button } from "../../../components/button";
-import { PressableCard } from "../../../components/card";
 import { ScreenLayout } from "../../../components/screen-layout";
 import { SkeletonRows } from "../../../components/skeleton-rows";
 import { LoadErrorView, StatusView } from "../../../components/status-view";
 import type { MainScreenProps } from "../../../navigation/routes";
 import { space } from "../../../theme/tokens";
-import { describeStudy, StudySummary } from "../../measurements/components/study-summary";
+import { StudyCard } from "../../measurements/components/study-card";
 import { DISCLAIMER } from "../../measurements/domain/measurement";
 import { useMeasurements } from "../../measurements/store/measurement-queries";
 import { usePatient } from "../../patients/store/patient-queries";
@@ -86,17 +85,14 @@ export function CompareStudiesScreen({
             {studies
               .filter(({ id }) => id !== keptId)
               .map((study) => (
-                <PressableCard
+                <StudyCard
                   key={study.id}
-                  label={describeStudy(study)}
-                  style={styles.choice}
+                  study={study}
                   onPress={() => {
                     setChosenIds([keptId, study.id]);
                     setKeptId(null);
                   }}
-                >
-                  <StudySummary measurement={study} />
-                </PressableCard>
+                />
               ))}
           </View>
         </BottomSheet>
@@ -108,5 +104,4 @@ export function CompareStudiesScreen({
 const styles = StyleSheet.create({
   stack: { flex: 1, gap: 2 },
   choices: { gap: space.sm },
-  choice: { padding: space.md },
 });
