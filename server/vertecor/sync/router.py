@@ -16,9 +16,10 @@ MAX_PUSH_BODY_BYTES = 4 * 1024 * 1024
 router = APIRouter(tags=["sync"])
 
 
-def _create_json_response(body: object) -> Response:
-    """Skips the response model: validating stored records again would dominate a large pull."""
-    return Response(to_json(body), media_type="application/json")
+class EncodedJsonResponse(Response):
+    """Bypasses the route's response model, because records were validated when pushed."""
+
+    media_type = "application/json"
 
 
 @router.get("/sync", response_model=SyncPage)
@@ -29,13 +30,13 @@ def pull_changes(
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> Response:
     """The clinic's changes after `since`, which is the `cursor` of an earlier page."""
-    return _create_json_response(pull.read_page(resources, member.clinic_id, since, limit))
+    return EncodedJsonResponse(pull.render_page(resources, member.clinic_id, since, limit))
 
 
 @router.post("/sync", response_model=PushResponse, max_body_size=MAX_PUSH_BODY_BYTES)
 def push_changes(request: PushRequest, member: CurrentMember, resources: ResourcesDep) -> Response:
     """Each change has its own result, and repeating a change has no further effect."""
-    return _create_json_response(push.push_changes(resources, member, request))
+    return EncodedJsonResponse(to_json(push.push_changes(resources, member, request)))
 
 
 @router.websocket("/sync/live")

@@ -2,7 +2,7 @@ import { readData } from "../../../core/api/api-client";
 import { buildUpsert } from "../../../core/database/statements";
 import { countRecords, type SyncPage } from "../domain/wire-records";
 import { buildRemoteStatements, hasDeferredDeletions } from "./remote-records";
-import { runLocked, type SyncRun } from "./sync-run";
+import { runLocked, throwIfAborted, type SyncRun } from "./sync-run";
 
 async function readCursor({ account }: SyncRun): Promise<string | undefined> {
   const [row] = await account.records.database.queryRows<{ value: string }>(
@@ -23,18 +23,25 @@ async function commitPage({ account: { records } }: SyncRun, page: SyncPage): Pr
   ]);
 }
 
+function fetchPage({ api, signal }: SyncRun, since: string | undefined): Promise<SyncPage> {
+  throwIfAborted(signal);
+  return readData(api.routes.GET("/sync", { params: { query: { since } }, signal }));
+}
+
+/** Fetches each page while the previous one commits. */
 export async function pullChanges(run: SyncRun): Promise<void> {
-  const { api, signal } = run;
-  let since = await runLocked(run, () => readCursor(run));
+  let page: SyncPage | null = await fetchPage(run, await runLocked(run, () => readCursor(run)));
   let completedCount = 0;
-  for (;;) {
-    const page = await readData(api.routes.GET("/sync", { params: { query: { since } }, signal }));
-    await runLocked(run, () => commitPage(run, page));
-    if (!page.hasMore) {
-      return;
+  while (page !== null) {
+    const currentPage: SyncPage = page;
+    const nextPage: Promise<SyncPage> | null = page.hasMore ? fetchPage(run, page.cursor) : null;
+    // A failed fetch is thrown by the `await` below, after this page has committed.
+    nextPage?.catch(() => undefined);
+    await runLocked(run, () => commitPage(run, currentPage));
+    page = await nextPage;
+    completedCount += countRecords(currentPage);
+    if (page !== null) {
+      run.reportProgress({ phase: "downloadingRecords", completedCount, totalCount: null });
     }
-    since = page.cursor;
-    completedCount += countRecords(page);
-    run.reportProgress({ phase: "downloadingRecords", completedCount, totalCount: null });
   }
 }
