@@ -6,6 +6,8 @@ import {
   createMember,
   expect,
   expireInvite,
+  fetchProfile,
+  getField,
   listAppFiles,
   restartApp,
   runSql,
@@ -13,20 +15,14 @@ import {
   setTier,
   setUsage,
   signIn,
+  tapButton,
   test,
   waitForMail,
-  fetchProfile,
   type Page,
   type TestAccount,
   type TestClinic,
 } from "./support";
-import {
-  getField,
-  openSettings,
-  submitCredentials,
-  submitInvite,
-  tapButton,
-} from "./support/account-screens";
+import { openSettings, submitCredentials, submitInvite } from "./support/account-screens";
 
 const LIMIT_MESSAGE = "Monthly limit reached — ask your clinic about Pro";
 const EMPTY_STATE = /No patients yet/;

@@ -3,7 +3,9 @@ import {
   createClinic,
   expect,
   fetchProfile,
+  getButton,
   getCropScreen,
+  getHeading,
   LARGE_HEART_SAMPLE,
   listAppFiles,
   pickDate,
@@ -24,8 +26,6 @@ import {
 import { findLabelledTestImage } from "./support/labelled-image";
 import {
   createBlankImage,
-  getButton,
-  getHeading,
   importImage,
   openCapture,
   readScores,

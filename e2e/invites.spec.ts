@@ -3,12 +3,14 @@ import {
   createEmail,
   createInvite,
   expect,
+  getField,
   readSharedText,
   signIn,
+  tapButton,
   test,
   waitForMail,
 } from "./support";
-import { getField, openSettings, submitInvite, tapButton } from "./support/account-screens";
+import { openSettings, submitInvite } from "./support/account-screens";
 
 test("a generated invite is mailed and shared with the same code", async ({ page, openDevice }) => {
   const clinic = await createClinic();

@@ -1,18 +1,14 @@
 import {
   createClinic,
   expect,
+  getButton,
   listAppFiles,
   pickDate,
   restartApp,
   setAirplaneMode,
   signIn,
   test,
-  type Page,
 } from "./support";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 test("acceptance 6: manual entry and PDF export are locked on the free tier", async ({ page }) => {
   const clinic = await createClinic({ tier: "free" });

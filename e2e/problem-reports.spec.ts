@@ -1,5 +1,14 @@
-import { createClinic, expect, runOperatorCommand, runSql, signIn, test } from "./support";
-import { getField, openSettings, tapButton } from "./support/account-screens";
+import {
+  createClinic,
+  expect,
+  getField,
+  runOperatorCommand,
+  runSql,
+  signIn,
+  tapButton,
+  test,
+} from "./support";
+import { openSettings } from "./support/account-screens";
 
 test("the operator CLI lists a problem report", async ({ page }) => {
   const { admin } = await createClinic();

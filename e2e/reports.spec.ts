@@ -5,23 +5,21 @@ import { buildReport, buildStudy } from "../test/studies";
 import {
   createClinic,
   expect,
+  getButton,
   LARGE_HEART_SAMPLE,
   pickDate,
   printPdf,
   setAirplaneMode,
   signIn,
+  tapButton,
   test,
   type Page,
 } from "./support";
-import { getButton, importImage, openCapture } from "./support/measuring";
+import { importImage, openCapture } from "./support/measuring";
 import { exportReport, LONG_NOTE } from "./support/reports";
 
-function pressButton(page: Page, name: RegExp) {
-  return page.getByRole("button", { name }).click();
-}
-
 async function saveWithDate(page: Page, studyDate: string) {
-  await pressButton(page, /^Study date/);
+  await tapButton(page, /^Study date/);
   await pickDate(page, studyDate);
   await getButton(page, "Save").click();
 }
@@ -43,7 +41,7 @@ test("acceptance 8: a Pro user shares a PDF of two measurements", async ({ page 
   ];
   await signIn(page, clinic.admin, [{ name: "Biscuit", recordNo: "A-1042", studies }]);
   await setAirplaneMode(page, true);
-  await pressButton(page, /^Biscuit/);
+  await tapButton(page, /^Biscuit/);
   await getButton(page, "Export PDF").click();
 
   const { pageTexts, imageCount } = await exportReport(page);
@@ -74,7 +72,7 @@ test("follow-up: a Cavalier has six studies over three years", async ({ page }) 
   const expectLabel = (label: string) => expect(page.getByLabel(label)).toBeVisible();
 
   await test.step("add a manual entry and measure an old radiograph", async () => {
-    await pressButton(page, /^Biscuit/);
+    await tapButton(page, /^Biscuit/);
     await getButton(page, "Add manual entry").click();
     await page.getByRole("textbox", { name: "VHS" }).fill("10.1");
     await page.getByRole("textbox", { name: "VLAS" }).fill("1.8");
@@ -91,15 +89,15 @@ test("follow-up: a Cavalier has six studies over three years", async ({ page }) 
 
   await test.step("move the study that was filed under another dog", async () => {
     await getButton(page, "Back").click();
-    await pressButton(page, /^Clover/);
-    await pressButton(page, /^VHS chart: 7 Sep 2025/);
+    await tapButton(page, /^Clover/);
+    await tapButton(page, /^VHS chart: 7 Sep 2025/);
     await getButton(page, "Move to another patient").click();
     await page.getByRole("dialog").getByText("Biscuit", { exact: true }).click();
     await expect(page.getByText("Study moved")).toBeVisible();
     await getButton(page, "Back").click();
     await expect(page.getByRole("heading", { name: "No studies yet" })).toBeVisible();
     await getButton(page, "Back").click();
-    await pressButton(page, /^Biscuit/);
+    await tapButton(page, /^Biscuit/);
   });
 
   await test.step("read the changes and the breed band", async () => {

@@ -1,19 +1,18 @@
 import {
   createClinic,
   expect,
+  getButton,
   LARGE_HEART_SAMPLE,
+  readClipboard,
   readGallery,
   restartApp,
   setAirplaneMode,
   setPermission,
   signIn,
+  tapButton,
   test,
   type Page,
 } from "./support";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function addPatient(page: Page) {
   const clinic = await createClinic({ tier: "free" });
@@ -120,4 +119,16 @@ test("compared studies zoom together", async ({ page }) => {
   await page.mouse.dblclick(150, 200);
 
   await expect.poll(() => getWidth(page, 1)).toBeCloseTo(lowerWidth * 2.5, 0);
+});
+
+test("a study is copied as one line of text", async ({ page }) => {
+  await addPatient(page);
+  await tapButton(page, /^Biscuit/);
+  await tapButton(page, /^7 Mar 2025/);
+
+  await tapButton(page, "Copy as text");
+
+  await expect
+    .poll(() => readClipboard(page))
+    .toMatch(/^7 Mar 2025, Biscuit: VHS \d+\.\d, .*not a diagnosis\.$/);
 });

@@ -5,6 +5,7 @@ import { getDeviceState, updateDeviceState } from "../stand-ins/device-state";
 import { setPermission } from "../stand-ins/permissions";
 import { listGalleryImages } from "../stand-ins/photo-library";
 import { seedRecords, type PatientSeed } from "./record-seeding";
+import { setFontScale } from "./text-scale";
 
 /** What the Playwright harness calls through `window.preview`. */
 export interface PreviewControls {
@@ -13,6 +14,7 @@ export interface PreviewControls {
   updateDeviceState: typeof updateDeviceState;
   setPermission: typeof setPermission;
   listGalleryImages: typeof listGalleryImages;
+  setFontScale: typeof setFontScale;
   seedRecords(profile: Profile, seeds: PatientSeed[]): Promise<string[]>;
   /** Stores a session, which the app opens at its next start. */
   storeSession(token: string, profile: Profile): Promise<void>;
@@ -31,6 +33,7 @@ export function createPreviewControls(services: Services): PreviewControls {
     updateDeviceState,
     setPermission,
     listGalleryImages,
+    setFontScale,
     seedRecords: (profile, seeds) => seedRecords(services, profile, seeds),
     storeSession: (token, profile) =>
       createSessionStore(services).getState().startSession(token, profile),

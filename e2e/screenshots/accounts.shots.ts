@@ -7,20 +7,16 @@ import {
   createInvite,
   createMember,
   expireInvite,
+  getField,
   restartApp,
   setAirplaneMode,
   setUsage,
   signIn,
+  tapButton,
   test,
   type Page,
 } from "../support";
-import {
-  getField,
-  openSettings,
-  submitCredentials,
-  submitInvite,
-  tapButton,
-} from "../support/account-screens";
+import { openSettings, submitCredentials, submitInvite } from "../support/account-screens";
 
 const LONG_CLINIC_NAME = "Example Small Animal Cardiology and Emergency Referral Hospital";
 const LONG_MEMBER_NAME = "Senior clinician for cardiology and diagnostic imaging referrals";

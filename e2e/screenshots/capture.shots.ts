@@ -2,6 +2,8 @@ import {
   captureScreen,
   createClinic,
   expect,
+  getButton,
+  getHeading,
   LARGE_HEART_SAMPLE,
   pickImage,
   setAirplaneMode,
@@ -14,8 +16,6 @@ import {
 } from "../support";
 import {
   createBlankImage,
-  getButton,
-  getHeading,
   importImage,
   openCapture,
   STATUS_URL,

@@ -4,6 +4,7 @@ import {
   LARGE_HEART_SAMPLE,
   setUsage,
   signIn,
+  tapButton,
   test,
   type Page,
   type PatientOptions,
@@ -43,10 +44,6 @@ const PATIENTS: PatientOptions[] = [
     })),
   },
 ];
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function fillField(page: Page, name: string, text: string) {
   return page.getByRole("textbox", { name, exact: true }).last().fill(text);

@@ -3,13 +3,14 @@ import { runCommand } from "../../dev/stack/processes";
 import {
   captureScreen,
   createClinic,
+  getButton,
+  getHeading,
   LARGE_HEART_SAMPLE,
   signIn,
   test,
   type Page,
   type PatientOptions,
 } from "../support";
-import { getButton, getHeading } from "../support/measuring";
 import { buildStudySeries, exportReport, LONG_NOTE } from "../support/reports";
 
 async function openPatient(page: Page, patient: PatientOptions) {

@@ -4,13 +4,9 @@ import {
   LARGE_HEART_SAMPLE,
   setPermission,
   signIn,
+  tapButton,
   test,
-  type Page,
 } from "../support";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 test.beforeEach(async ({ page }) => {
   const clinic = await createClinic({ tier: "pro" });
@@ -31,46 +27,46 @@ test.beforeEach(async ({ page }) => {
     },
     { name: "Sir Reginald Fluffington of the Northern Marshes the Third" },
   ]);
-  await pressButton(page, /^Biscuit/);
+  await tapButton(page, /^Biscuit/);
 });
 
 test("saved study", async ({ page }) => {
-  await pressButton(page, /^7 Mar 2026/);
+  await tapButton(page, /^7 Mar 2026/);
   await captureScreen(page, "study", { largeText: true });
   await page.getByRole("button", { name: "Delete study" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "study-working", { largeText: true });
-  await pressButton(page, "Delete study");
+  await tapButton(page, "Delete study");
   await captureScreen(page, "study-delete");
-  await pressButton(page, "Cancel");
-  await pressButton(page, "Move to another patient");
+  await tapButton(page, "Cancel");
+  await tapButton(page, "Move to another patient");
   await captureScreen(page, "study-move");
-  await pressButton(page, "Close");
-  await pressButton(page, "Change date or note");
+  await tapButton(page, "Close");
+  await tapButton(page, "Change date or note");
   await captureScreen(page, "study-editor");
 });
 
 test("manual and warned studies", async ({ page }) => {
-  await pressButton(page, /^7 Sep 2024/);
+  await tapButton(page, /^7 Sep 2024/);
   await captureScreen(page, "study-manual");
-  await pressButton(page, "Back");
-  await pressButton(page, /^7 Mar 2024/);
+  await tapButton(page, "Back");
+  await tapButton(page, /^7 Mar 2024/);
   await captureScreen(page, "study-warning");
 });
 
 test("viewer", async ({ page }) => {
   await setPermission(page, "photoLibrary", "blocked");
-  await pressButton(page, /^7 Mar 2026/);
-  await pressButton(page, "Full-screen");
+  await tapButton(page, /^7 Mar 2026/);
+  await tapButton(page, "Full-screen");
   await captureScreen(page, "viewer");
   await page.mouse.dblclick(150, 380);
-  await pressButton(page, "Save to gallery");
+  await tapButton(page, "Save to gallery");
   await captureScreen(page, "viewer-zoomed-photo-access");
 });
 
 test("comparison", async ({ page }) => {
-  await pressButton(page, /^Compare/);
+  await tapButton(page, /^Compare/);
   await captureScreen(page, "compare", { largeText: true });
-  await pressButton(page, "7 Mar 2025");
+  await tapButton(page, "7 Mar 2025");
   await captureScreen(page, "compare-choose");
   await page
     .getByRole("dialog")

@@ -1,13 +1,5 @@
-import type { Locator, Page } from "@playwright/test";
-
-/** Skips the screens below the top one, which stay in the document. */
-export function getField(page: Page, label: string): Locator {
-  return page.getByRole("textbox", { name: label, exact: true });
-}
-
-export async function tapButton(scope: Page | Locator, name: string): Promise<void> {
-  await scope.getByRole("button", { name, exact: true }).click();
-}
+import type { Page } from "@playwright/test";
+import { getField, tapButton } from "./locators";
 
 export async function submitInvite(
   page: Page,
@@ -36,3 +28,5 @@ export async function openSettings(page: Page, rowLabel?: string): Promise<void>
     await tapButton(page, rowLabel);
   }
 }
+
+export { getField, tapButton };

@@ -3,6 +3,7 @@ export * from "./clinics";
 export * from "./device";
 export * from "./fixtures";
 export * from "./images";
+export * from "./locators";
 export * from "./pdf";
 export * from "./phone-size";
 export * from "./screenshots";

@@ -1,15 +1,12 @@
-import { expect, test, type Locator, type Page } from "@playwright/test";
+import { expect, test, type Page } from "@playwright/test";
 import { writeFileSync } from "node:fs";
 import { confirmCrop, pickImage } from "./device";
 import { getDevToolsSession } from "./devtools-session";
 import { SMALL_HEART_SAMPLE } from "./images";
+import { getButton } from "./locators";
 
 export const UPLOAD_URL = "**/api/analysis";
 export const STATUS_URL = /\/api\/analysis\/[^/]+\?wait=/;
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** Taps `buttonName`, and continues past the tips if they appear. */
 export async function openCapture(page: Page, buttonName = "Measure"): Promise<void> {
@@ -40,10 +37,6 @@ export async function saveToPatient(page: Page, patientName: string): Promise<vo
   await getButton(page, "Save").click();
 }
 
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole("heading", { name, exact: true });
-}
-
 /** Limits the upload to `bytesPerSecond`. -1 removes the limit. */
 export async function throttleUpload(page: Page, bytesPerSecond: number): Promise<void> {
   const session = await getDevToolsSession(page);
@@ -72,3 +65,5 @@ export async function createBlankImage(page: Page, width: number, height: number
   writeFileSync(path, dataUrl.split(",")[1]!, "base64");
   return path;
 }
+
+export { getButton, getHeading } from "./locators";

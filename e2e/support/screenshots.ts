@@ -16,12 +16,8 @@ async function saveScreenshot(page: Page, name: string, phone: PhoneSize): Promi
   });
 }
 
-/** Scales font sizes and line heights, as the phone's text size setting does. */
-async function setTextScale(page: Page, percent: number): Promise<void> {
-  await page.evaluate(
-    (value) => document.documentElement.style.setProperty("text-size-adjust", value),
-    `${percent}%`,
-  );
+function setFontScale(page: Page, scale: number): Promise<void> {
+  return page.evaluate((value) => window.preview.setFontScale(value), scale);
 }
 
 /** Saves the current state at both phone sizes and, with `largeText`, also with text at 200%. */
@@ -32,9 +28,9 @@ export async function captureScreen(
 ): Promise<void> {
   await saveScreenshot(page, name, STANDARD_PHONE);
   if (largeText) {
-    await setTextScale(page, 200);
+    await setFontScale(page, 2);
     await saveScreenshot(page, `${name}-text200`, STANDARD_PHONE);
-    await setTextScale(page, 100);
+    await setFontScale(page, 1);
   }
   await saveScreenshot(page, name, SMALL_PHONE);
   await setPhoneSize(page, STANDARD_PHONE);

@@ -50,7 +50,7 @@ export async function callApi<Body>(
   return JSON.parse((await response.text()) || "null") as Body;
 }
 
-export function listMail(recipient: string): Mail[] {
+function listMail(recipient: string): Mail[] {
   return readFileSync(getStack().mailFile, "utf8")
     .split("\n")
     .slice(0, -1)
