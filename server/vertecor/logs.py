@@ -4,10 +4,14 @@ import logging
 import traceback
 
 import structlog
+from aiosmtplib import SMTPRecipientsRefused, SMTPResponseException
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 logger = structlog.stdlib.get_logger("vertecor")
+
+# Their messages quote row values, request values or a mail recipient.
+SENSITIVE_ERRORS = (SQLAlchemyError, ValidationError, SMTPResponseException, SMTPRecipientsRefused)
 
 
 def configure_logging() -> None:
@@ -32,13 +36,12 @@ def configure_logging() -> None:
 
 
 def log_exception(event: str, error: BaseException, **fields: object) -> None:
-    """Log `error`. Database and validation messages are omitted because they quote values."""
-    quotes_values = isinstance(error, SQLAlchemyError | ValidationError)
+    """Log `error`, without its message if it is one of `SENSITIVE_ERRORS`."""
     logger.error(
         event,
         error_type=type(error).__name__,
         cause_type=type(error.__cause__).__name__ if error.__cause__ else None,
-        error_message=None if quotes_values else str(error),
+        error_message=None if isinstance(error, SENSITIVE_ERRORS) else str(error),
         traceback="".join(traceback.format_tb(error.__traceback__)),
         **fields,
     )

@@ -5,6 +5,7 @@ from enum import StrEnum
 from celery import Celery
 from kombu.transport.sqlalchemy import Transport as SqlTransport
 from sqlalchemy import text
+from sqlalchemy.exc import OperationalError, PendingRollbackError
 from sqlalchemy.orm import Session
 
 from vertecor.database import CONNECTION_OPTIONS
@@ -35,6 +36,8 @@ class TaskQueue:
         if settings.broker_url is None:
             # The SQL transport rejects `polling_interval` as an option, and defaults to 1 s.
             SqlTransport.polling_interval = POLLING_INTERVAL_SECONDS
+            # A disconnection during a poll raises the second, which would end the worker.
+            SqlTransport.connection_errors = (OperationalError, PendingRollbackError)
             self.celery.conf.broker_transport_options = {
                 "pool_pre_ping": True,
                 "hide_parameters": True,

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from tests.support.fakes import MEASUREMENT, FakeEngine
 from tests.support.requests import get_counters, get_error, get_job, get_job_outcome, start_job
 from tests.support.waiting import wait_until
-from vertecor.analysis import service
+from vertecor.analysis import service, tasks
 from vertecor.analysis.models import AnalysisJob
 from vertecor.cleanup import clean_up
 from vertecor.clock import get_current_time
@@ -197,3 +197,21 @@ def test_late_worker_does_not_overwrite_a_retry(client, clinician, run_jobs, tim
 
     assert client.get(f"{job_path}/overlay", headers=clinician.headers).status_code == 200
     assert get_counters(client, clinician) == (1, 0)
+
+
+def test_result_keeps_its_images_when_the_commit_is_not_acknowledged(
+    client, clinician, run_jobs, monkeypatch
+):
+    record_outcome = tasks._record_outcome
+
+    def commit_and_disconnect(*arguments):
+        record_outcome(*arguments)
+        raise ConnectionResetError
+
+    monkeypatch.setattr(tasks, "_record_outcome", commit_and_disconnect)
+    job_path = start_job(client, clinician)
+
+    with pytest.raises(ConnectionResetError):
+        run_jobs()
+
+    assert client.get(f"{job_path}/overlay", headers=clinician.headers).status_code == 200

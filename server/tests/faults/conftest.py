@@ -64,6 +64,8 @@ def stack(shared_stack, start_worker):
         start_worker()
     if "api" not in shared_stack.processes:
         shared_stack.start_api()
+    for name, process in shared_stack.processes.items():
+        assert process.poll() is None, shared_stack.read_log(name)
     return shared_stack
 
 

@@ -7,6 +7,7 @@ import psutil
 import pytest
 from sqlalchemy import text, update
 
+from tests.support.images import create_jpeg
 from tests.support.requests import (
     get_counters,
     get_error,
@@ -164,9 +165,10 @@ def test_database_restarted_mid_job(
 
 
 @requires_prlimit
-def test_media_directory_full_during_the_upload(stack, account, list_new_files):
+@pytest.mark.parametrize("byte_count", [0, 2 * 2**20], ids=["in memory", "spooled to disk"])
+def test_disk_full_during_the_upload(stack, account, list_new_files, byte_count):
     with limit_file_size(stack.processes["api"].pid, 1000):
-        response = post_analysis(stack.client, account, "key")
+        response = post_analysis(stack.client, account, "key", create_jpeg().ljust(byte_count))
 
     assert get_error(response) == (507, "storage_full")
     assert (get_counters(stack.client, account), list_new_files()) == ((0, 0), [])
@@ -213,3 +215,22 @@ def test_cleanup_resumes_after_a_broker_outage(stack, account, database_proxy):
         last_id = session.scalar(text("SELECT last_value FROM message_id_sequence"))
 
     assert wait_until(lambda: count_messages(last_id) == 0, "consumed messages are deleted")
+
+
+def test_worker_survives_a_database_shutdown_during_a_broker_poll(stack, account):
+    # A PostgreSQL shutdown ends each session as `pg_terminate_backend` does.
+    terminate_blocked_poll = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        " AND query LIKE 'SELECT kombu_message.id%'"
+    )
+
+    def terminate_poll():
+        with stack.resources.database.begin() as session:
+            return session.scalar(terminate_blocked_poll)
+
+    with stack.resources.database.begin() as locking_session:
+        locking_session.execute(text("LOCK TABLE kombu_message"))
+        wait_until(terminate_poll, "the worker's poll is terminated")
+
+    assert measure_image(stack.client, account)["state"] == "done"

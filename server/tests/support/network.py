@@ -28,7 +28,7 @@ class Mailbox:
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.refusal_count > 0:
             self.refusal_count -= 1
-            return "451 Try again later"
+            return f"451 <{envelope.rcpt_tos[0]}>: Try again later"
         self.messages.append(
             email.message_from_bytes(envelope.content, policy=email.policy.default)
         )

@@ -86,12 +86,9 @@ def _claim_next_job(resources: Resources) -> AnalysisJob | None:
 def _run_job(resources: Resources, engine: MeasuringEngine, job: AnalysisJob) -> None:
     start_time = time.perf_counter()
     outcome = _measure_upload(resources.media, engine, job)
-    is_recorded = False
-    try:
-        is_recorded = _record_outcome(resources, job, outcome)
-    finally:
-        if not is_recorded:
-            delete_run_files(resources.media, job.run_id)
+    # After an exception the commit may have succeeded, so the files stay until the job expires.
+    if not _record_outcome(resources, job, outcome):
+        delete_run_files(resources.media, job.run_id)
     duration_ms = round((time.perf_counter() - start_time) * 1000)
     logger.info("analysis_ended", job_id=str(job.id), duration_ms=duration_ms)
 

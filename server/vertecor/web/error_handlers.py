@@ -39,6 +39,10 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(_: Request, error: HTTPException) -> JSONResponse:
+        # The form parser spools an upload over 1 MB to the temporary directory.
+        if isinstance(error.__cause__, OSError):
+            log_exception("upload_spooling_failed", error.__cause__)
+            return create_error_response(ApiError(ErrorCode.STORAGE_FULL))
         code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return create_error_response(ApiError(code, headers=dict(error.headers or {})))
 
