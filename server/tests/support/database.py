@@ -6,8 +6,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import psycopg
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 
+from vertecor.database import Database
 from vertecor.schema_migrations import migrate_database
 from vertecor.settings import DatabaseSettings
 
@@ -37,3 +38,13 @@ def create_migrated_database() -> Iterator[str]:
     with create_empty_database() as database_url:
         migrate_database(DatabaseSettings(database_url=database_url, broker_url=None))
         yield database_url
+
+
+def has_blocked_session(database: Database) -> bool:
+    """Return whether a session of the same database is waiting for a lock."""
+    query = text(
+        "SELECT count(*) > 0 FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    with database.begin() as session:
+        return bool(session.scalar(query))

@@ -12,7 +12,7 @@ from vertecor.auth.schemas import ConfirmPasswordResetRequest, SessionResponse
 from vertecor.auth.service import start_session
 from vertecor.auth.tokens import revoke_user_tokens
 from vertecor.auth.users import find_user, lock_user
-from vertecor.clinics.models import Member
+from vertecor.clinics.service import lock_member
 from vertecor.clock import get_current_time
 from vertecor.codes import generate_code
 from vertecor.errors import ApiError, ErrorCode
@@ -53,10 +53,11 @@ def reset_password(resources: Resources, request: ConfirmPasswordResetRequest) -
         user = lock_user(session, found_user.id) if found_user else None
         if user is None or not _is_code_valid(session, user.id, request.code):
             raise ApiError(ErrorCode.INVALID_RESET_CODE)
+        is_member = lock_member(session, user.id) is not None
         user.password_hash = password_hash
         session.execute(delete(PasswordResetCode).where(PasswordResetCode.user_id == user.id))
         revoke_user_tokens(session, user.id)
-        if session.get(Member, user.id) is not None:
+        if is_member:
             return start_session(session, resources.settings, user.id)
     raise ApiError(ErrorCode.NO_CLINIC, NO_CLINIC_MESSAGE)
 

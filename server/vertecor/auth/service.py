@@ -11,8 +11,7 @@ from vertecor.auth.models import User
 from vertecor.auth.schemas import LoginRequest, RegisterRequest, SessionResponse
 from vertecor.auth.tokens import Principal, issue_token
 from vertecor.auth.users import find_user, get_profile, lock_signed_in_user, lock_user
-from vertecor.clinics.models import Member
-from vertecor.clinics.service import remove_member
+from vertecor.clinics.service import lock_member, remove_member
 from vertecor.errors import ApiError, ErrorCode
 from vertecor.invites.schemas import InviteCredentials
 from vertecor.invites.service import accept_invite, erase_invite_emails, lock_active_invite
@@ -51,8 +50,7 @@ def log_in(resources: Resources, request: LoginRequest) -> SessionResponse:
 
 
 def start_session(session: Session, settings: Settings, user_id: UUID) -> SessionResponse:
-    # The key-share lock keeps the membership until the token that references it commits.
-    if session.get(Member, user_id, with_for_update={"read": True, "key_share": True}) is None:
+    if lock_member(session, user_id) is None:
         raise ApiError(ErrorCode.NO_CLINIC)
     token = issue_token(session, settings, user_id)
     return SessionResponse(token=token, profile=get_profile(session, user_id))

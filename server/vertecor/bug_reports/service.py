@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 import cv2
 
 from vertecor.auth.tokens import Principal
+from vertecor.auth.users import lock_signed_in_user
 from vertecor.bug_reports.models import BugReport
 from vertecor.bug_reports.schemas import BugReportForm
 from vertecor.resources import Resources
@@ -23,6 +24,7 @@ def create_report(
     )
     png_content = cv2.imencode(".png", upload.image)[1].tobytes() if upload else None
     with resources.database.begin() as session:
+        lock_signed_in_user(session, member.user_id)
         session.add(report)
         session.flush()
         if png_content is not None:

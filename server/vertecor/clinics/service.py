@@ -29,6 +29,11 @@ def lock_clinic(session: Session, clinic_id: str) -> Clinic:
     return session.get_one(Clinic, clinic_id, with_for_update={"key_share": True})
 
 
+def lock_member(session: Session, user_id: UUID) -> Member | None:
+    """Keep the membership until the transaction ends. Take this lock before an invite's."""
+    return session.get(Member, user_id, with_for_update={"read": True, "key_share": True})
+
+
 def list_members(session: Session, clinic_id: str, tier: Tier) -> list[MemberSummary]:
     rows = session.execute(
         select(Member, User)

@@ -3,6 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 
 from vertecor.auth.dependencies import CurrentAdmin
+from vertecor.auth.tokens import create_unauthorized_error
+from vertecor.clinics.service import lock_member
 from vertecor.codes import normalize_code
 from vertecor.invites import service
 from vertecor.invites.schemas import (
@@ -43,6 +45,9 @@ def create_invite(
     max_invites = resources.settings.rate_limit_invites_per_clinic
     count_attempt(resources, RateLimit(f"invites:{admin.clinic_id}", max_invites))
     with resources.database.begin() as session:
+        # A concurrent removal of `admin` then either refuses this invite or revokes it.
+        if lock_member(session, admin.user_id) is None:
+            raise create_unauthorized_error()
         invite = service.create_invite(session, admin.clinic_id, body.role, body.email)
         summary = service.summarize_invite(invite)
     if body.email is not None:

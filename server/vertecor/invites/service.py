@@ -5,7 +5,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session, selectinload
 
 from vertecor.clinics.models import Member, Role
-from vertecor.clinics.service import get_clinic
+from vertecor.clinics.service import get_clinic, lock_member
 from vertecor.clock import get_current_time
 from vertecor.errors import ApiError, ErrorCode
 from vertecor.invites.models import Invite, InviteStatus
@@ -65,7 +65,7 @@ def accept_invite(session: Session, user_id: UUID, credentials: InviteCredential
 
     An invite that would change nothing for an existing member is left as it is.
     """
-    member = session.get(Member, user_id)
+    member = lock_member(session, user_id)
     if member is None:
         invite = lock_active_invite(session, credentials)
         session.add(Member(user_id=user_id, clinic_id=invite.clinic_id, role=invite.role))
