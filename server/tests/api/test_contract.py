@@ -3,7 +3,7 @@ from alembic import command
 from sqlalchemy import text
 
 from vertecor.app import render_openapi
-from vertecor.cli.main import OPENAPI_PATH
+from vertecor.cli.server import OPENAPI_PATH
 from vertecor.engine.decoding import RefusalCode
 from vertecor.errors import ErrorCode
 from vertecor.schema_migrations import create_alembic_config

@@ -1,6 +1,8 @@
 """`vertecor measure`, `serve` and `worker`, with the real model."""
 
 import json
+import os
+import subprocess
 
 import numpy as np
 import pytest
@@ -11,12 +13,12 @@ from tests.support.database import create_migrated_database
 from tests.support.images import LARGE_HEART_PATH, SMALL_HEART_PATH, create_jpeg, encode_image
 from tests.support.requests import measure_image
 from tests.support.stack import CLI_PATH, open_stack
-from vertecor.cli.main import cli
+from vertecor.cli.main import create_cli
 
 
 def run_measure(*arguments):
     environment = {"DATABASE_URL": None, "COLUMNS": "200"}
-    result = CliRunner().invoke(cli, ["measure", *map(str, arguments)], env=environment)
+    result = CliRunner().invoke(create_cli(), ["measure", *map(str, arguments)], env=environment)
     assert result.exit_code == 0, result.output
     return result.stdout
 
@@ -64,6 +66,27 @@ def test_table_shows_scores_and_errors(tmp_path, expected_result):
     assert f" {expected_result['vhs']:.1f} " in output
     assert "[missing].jpg" in output
     assert "Cannot read the file" in output
+
+
+def test_table_shows_a_file_name_that_is_not_utf8():
+    assert "caf\ufffd.jpg" in run_measure(os.fsdecode(b"caf\xe9.jpg"))
+
+
+def test_command_imports_no_server_library():
+    environment = {**os.environ, "PYTHONPROFILEIMPORTTIME": "1"}
+
+    result = subprocess.run(
+        [CLI_PATH, "measure", "--json", SMALL_HEART_PATH],
+        env=environment,
+        capture_output=True,
+        text=True,
+        check=True,
+    )
+
+    assert json.loads(result.stdout)["error"] is None
+    imported_modules = set(result.stderr.split())
+    assert "onnxruntime" in imported_modules
+    assert not imported_modules & {"sqlalchemy", "celery", "fastapi"}
 
 
 def encode_sideways(image):

@@ -1,19 +1,23 @@
 import re
+from functools import partial
 
 import pytest
 from typer.testing import CliRunner
 
 from tests.support.database import create_empty_database
 from tests.support.database_proxy import DatabaseProxy
+from tests.support.network import LOOPBACK
 from tests.support.requests import get_error, log_in, post_bug_report, register
-from vertecor.cli.main import cli
+from vertecor import worker
+from vertecor.cli.main import create_cli
+from vertecor.engine import measuring
 
 
 @pytest.fixture
 def run_command(database_url):
     def invoke_cli(*arguments, **variables):
         environment = {"DATABASE_URL": database_url, "COLUMNS": "120", **variables}
-        return CliRunner().invoke(cli, arguments, env=environment, catch_exceptions=False)
+        return CliRunner().invoke(create_cli(), arguments, env=environment, catch_exceptions=False)
 
     return invoke_cli
 
@@ -101,3 +105,18 @@ def test_stopped_database_gets_one_line(database_url, run_command):
 def test_unmigrated_database_names_the_command_to_run(run_command):
     with create_empty_database() as empty_url:
         assert "vertecor migrate" in run_command("clinic", "list", DATABASE_URL=empty_url).output
+
+
+def test_worker_refuses_to_start_without_its_model(run_command, tmp_path, monkeypatch):
+    monkeypatch.setattr(measuring, "Engine", partial(measuring.Engine, weights_directory=tmp_path))
+    monkeypatch.setattr(worker, "run_worker", lambda *_: pytest.fail("the worker started"))
+
+    result = run_command(
+        "worker",
+        MEDIA_DIRECTORY=str(tmp_path),
+        MAIL_FROM="vertecor@example.com",
+        SMTP_HOST=LOOPBACK,
+    )
+
+    assert (result.exit_code, len(result.output.splitlines())) == (1, 1)
+    assert "cannot load the model" in result.output

@@ -1,9 +1,13 @@
 """`vertecor measure`: the API's decoding and engine, with no database."""
 
 import json
+from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from pathlib import Path
 from typing import TYPE_CHECKING, Annotated
 
+import cv2
 import typer
 from rich.console import Console
 from rich.progress import track
@@ -14,6 +18,9 @@ from vertecor.engine.results import CamelModel, Landmarks, Reason, UnmeasurableE
 
 if TYPE_CHECKING:
     from vertecor.analysis.tasks import MeasuringEngine
+
+# Capped because each thread can hold a decoded image of 50 megapixels.
+DEFAULT_THREAD_COUNT = min(cv2.getNumberOfCPUs(), 4)
 
 
 class FileResult(CamelModel):
@@ -30,21 +37,23 @@ class FileResult(CamelModel):
 def measure_files(
     files: Annotated[list[str], typer.Argument(help="JPEG, PNG or WebP radiographs.")],
     as_json: Annotated[bool, typer.Option("--json", help="Print one JSON line per file.")] = False,
-    threads: Annotated[int, typer.Option(min=1)] = 2,
+    threads: Annotated[int, typer.Option(min=1, help="Cores to use.")] = DEFAULT_THREAD_COUNT,
 ) -> None:
     """Measure image files, in order. A bad file gets an error, and the rest still run."""
     from vertecor.engine.measuring import Engine
 
-    engine = Engine(threads)
-    if as_json:
-        for file in files:
-            typer.echo(json.dumps(measure_file(engine, file).model_dump()))
-        return
-    table = Table("File", "VHS", "VLAS", "Confidence", "Note")
-    table.columns[0].overflow = "fold"
-    for file in track(files, "Measuring", console=Console(stderr=True), transient=True):
-        table.add_row(*_format_row(measure_file(engine, file)))
-    Console(markup=False, emoji=False).print(table)
+    parallel_file_count = min(threads, len(files))
+    engine = Engine(threads // parallel_file_count)
+    executor = ThreadPoolExecutor(parallel_file_count)
+    try:
+        results = executor.map(partial(measure_file, engine), files)
+        if as_json:
+            for result in results:
+                typer.echo(json.dumps(result.model_dump()))
+        else:
+            _print_table(results, len(files))
+    finally:
+        executor.shutdown(cancel_futures=True)
 
 
 def measure_file(engine: "MeasuringEngine", file: str) -> FileResult:
@@ -64,14 +73,17 @@ def measure_file(engine: "MeasuringEngine", file: str) -> FileResult:
     return FileResult(file=file, **measurement.model_dump())
 
 
-def _format_row(result: FileResult) -> tuple[str, ...]:
+def _print_table(results: Iterable[FileResult], file_count: int) -> None:
+    table = Table("File", "VHS", "VLAS", "Confidence", "Note")
+    table.columns[0].overflow = "fold"
+    progress_console = Console(stderr=True)
+    for result in track(results, "Measuring", file_count, console=progress_console, transient=True):
+        table.add_row(typer.format_filename(result.file), *_format_cells(result))
+    Console(markup=False, emoji=False).print(table)
+
+
+def _format_cells(result: FileResult) -> tuple[str, ...]:
     note = ": ".join(filter(None, (result.error, (result.reason or "").replace("_", " "))))
     if result.error is not None:
-        return (result.file, "", "", "", note)
-    return (
-        result.file,
-        f"{result.vhs:.1f}",
-        f"{result.vlas:.1f}",
-        f"{result.confidence:.0%}",
-        note,
-    )
+        return ("", "", "", note)
+    return (f"{result.vhs:.1f}", f"{result.vlas:.1f}", f"{result.confidence:.0%}", note)
