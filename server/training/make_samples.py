@@ -21,7 +21,6 @@ from vertecor.engine.geometry import (
     get_center,
     transform_points,
 )
-from vertecor.engine.preprocessing import Tensor
 from vertecor.engine.scoring import score_shape
 
 SOURCE_COUNT = 30
@@ -74,7 +73,9 @@ def _build_composite(sources: list[tuple[GrayImage, Label]], target: FloatArray)
     return quantize_pixels(0.94 * (sharpened - darkest) / (brightest - darkest))
 
 
-def _warp_source(image: GrayImage, label: Label, target: FloatArray) -> tuple[Tensor, Tensor]:
+def _warp_source(
+    image: GrayImage, label: Label, target: FloatArray
+) -> tuple[FloatArray, FloatArray]:
     """Return `image` warped by a thin-plate spline, and weights that fade out at its borders."""
     spline = RBFInterpolator(
         _select_control_points(target), _select_control_points(label.shape), smoothing=3000

@@ -40,7 +40,7 @@ def simulate_photo(image: GrayImage, pitch: float, yaw: float, random: Generator
         cv2.warpPerspective(source.astype(np.float32), projection, PHOTO_SHAPE[::-1])
         for source in (display, np.ones_like(display))
     )
-    pixels = np.asarray(layer + room * (1 - coverage), np.float32) / 255
+    pixels: FloatArray = np.asarray(layer + room * (1 - coverage), np.float32) / 255
     black_level = random.uniform(0.02, 0.1)
     pixels = black_level + (1 - black_level) * pixels ** random.uniform(0.8, 1.25)
     pixels = degradation.add_moire(degradation.add_shading(pixels, random), random)

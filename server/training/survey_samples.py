@@ -1,13 +1,13 @@
 """Training samples for the survey network: whole images of every view, in every orientation."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 from numpy.random import Generator
 
 from training.dataset import Radiograph
-from training.degradation import degrade_image, draw_calipers
+from training.degradation import choose_fill_level, degrade_image, draw_calipers
 from training.negatives import create_non_radiograph, crop_other_body_part
 from vertecor.engine.anatomy import KEYPOINT_COUNT, SURVEY_SIZE, View
 from vertecor.engine.decoding import GrayImage
@@ -54,7 +54,10 @@ def create_negative_sample(lateral: SurveySource, random: Generator) -> dict[str
 
 def create_survey_sample(source: SurveySource, random: Generator) -> dict[str, Tensor]:
     is_framed = random.random() < 0.3
-    matrix = _choose_placement(source, is_framed, random)
+    is_cropped = random.random() < 0.25
+    if is_cropped:
+        source = _crop_source(source, random)
+    matrix = _choose_placement(source, is_framed or is_cropped, random)
     image = source.image
     if random.random() < 0.2:
         image = draw_calipers(image, random.uniform(0, len(image), (3, 2, 2)), random)
@@ -78,12 +81,21 @@ def create_survey_sample(source: SurveySource, random: Generator) -> dict[str, T
     }
 
 
-def _choose_placement(source: SurveySource, is_framed: bool, random: Generator) -> FloatArray:
+def _crop_source(source: SurveySource, random: Generator) -> SurveySource:
+    """Crop every class alike: a crop fitted to the landmarks would give dog laterals away."""
+    size = np.array(source.image.shape[::-1])
+    left, top = (random.uniform([0.05, 0.02], [0.28, 0.22]) * size).astype(int)
+    right, bottom = (random.uniform([0.68, 0.8], [0.92, 1]) * size).astype(int)
+    shape = None if source.shape is None else source.shape - [left, top]
+    return replace(source, image=source.image[top:bottom, left:right].copy(), shape=shape)
+
+
+def _choose_placement(source: SurveySource, shows_border: bool, random: Generator) -> FloatArray:
     center, crop_center = get_center(source.image.shape), get_center(CROP_SHAPE)
     # The wide range of aspect ratios hides which sources were squashed.
     stretch = np.diag([np.exp(random.normal(0.03, 0.13)), 1, 1])
     extent = 2 * float(np.max(transform_points(stretch, center)))
-    zoom = random.uniform(0.55, 1) if is_framed else random.uniform(0.9, 1.65)
+    zoom = random.uniform(0.55, 1.05) if shows_border else random.uniform(0.9, 1.65)
     placement = build_similarity(
         transform_points(stretch, center),
         crop_center + random.normal(0, 0.05 * SURVEY_SIZE, 2),
@@ -97,7 +109,7 @@ def _render_crop(
     image: GrayImage, matrix: FloatArray, is_framed: bool, is_inverted: bool, random: Generator
 ) -> GrayImage:
     """Place `image` on a plain surround, or inside a viewer and a bezel in a room."""
-    crop = np.full(CROP_SHAPE, random.choice([0, 0, 255, random.integers(0, 256)]), np.uint8)
+    crop = np.full(CROP_SHAPE, choose_fill_level(random), np.uint8)
     if is_framed:
         if random.random() < 0.6:
             room = create_non_radiograph(random, SURVEY_SIZE // 2) * random.uniform(0.2, 1)

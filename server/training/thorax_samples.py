@@ -8,7 +8,7 @@ import numpy as np
 from numpy.random import Generator
 
 from training.dataset import Radiograph
-from training.degradation import degrade_image, draw_calipers
+from training.degradation import choose_fill_level, degrade_image, draw_calipers
 from vertecor.engine.anatomy import (
     APEX,
     ATRIUM,
@@ -61,7 +61,7 @@ def create_thorax_sample(source: ThoraxSource, random: Generator) -> dict[str, T
         random.normal(0, 0.1),
     )
     matrix = jitter @ fit_thorax_crop(transform_points(stretch, source.shape)) @ stretch
-    crop, shape = _warp_source(source, matrix, random)
+    crop, shape = warp_source(source, matrix, random)
     if random.random() < 0.25:
         _cut_field_of_view(crop, shape, random)
     if random.random() < 0.25:
@@ -79,7 +79,7 @@ def rasterize_outline(outline: FloatArray) -> Tensor:
     vertices = transform_points(build_resize_matrix(*[MASK_SUPERSAMPLING] * 2), outline)
     cv2.fillPoly(canvas, [np.round(vertices).astype(np.int32)], (255,))
     mask = cv2.resize(canvas, (THORAX_SIZE // 2,) * 2, interpolation=cv2.INTER_AREA)
-    return np.asarray(mask, np.float32) / 255
+    return np.asarray(mask / 255, np.float32)
 
 
 def _create_displacement(
@@ -102,7 +102,7 @@ def _create_displacement(
     return get_displacement
 
 
-def _warp_source(
+def warp_source(
     source: ThoraxSource, matrix: FloatArray, random: Generator
 ) -> tuple[GrayImage, FloatArray]:
     aligned = transform_points(matrix, source.shape)
@@ -130,7 +130,7 @@ def _cut_field_of_view(crop: GrayImage, shape: FloatArray, random: Generator) ->
     visible = np.zeros_like(crop)
     polygon = transform_points(np.linalg.inv(rotation), corners).astype(np.int32)
     cv2.fillPoly(visible, [polygon], (1,))
-    crop[visible == 0] = random.choice([0, 0, 255, random.integers(0, 256)])
+    crop[visible == 0] = choose_fill_level(random)
 
 
 def _choose_caliper_segments(shape: FloatArray, random: Generator) -> FloatArray:

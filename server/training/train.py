@@ -17,7 +17,7 @@ from training.optimizer import HybridOptimizer
 from training.sampling import Sampler, create_landmark_sampler, create_survey_sampler
 
 WARMUP_STEPS = 40
-REPORT_INTERVAL = 200
+REPORT_INTERVAL = 100
 
 
 class NetworkKind(StrEnum):
@@ -60,7 +60,7 @@ def train_network(
     random = np.random.default_rng(seed)
     create_network, create_sampler, compute_loss, batch_size = RECIPES[kind]
     sampler = create_sampler(dict(np.load(pseudo_labels)) if pseudo_labels else {})
-    network = create_network()
+    network: nn.Module = create_network()
     if resume:
         network.load_state_dict(torch.load(resume))
     network.to(memory_format=torch.channels_last)

@@ -1,11 +1,13 @@
 """A pinhole model of the phone's camera, and the pose of a plane seen through it."""
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
 
 from vertecor.engine.geometry import (
     FloatArray,
+    build_similarity,
     get_center,
     normalize_vectors,
     transform_points,
@@ -16,6 +18,7 @@ from vertecor.engine.results import Framing
 # without a framing hint the image has often been cropped, which lengthens it.
 SOURCE_FOCAL_RATIO = 0.62
 UNKNOWN_CROP_FOCAL_RATIO = 0.72
+MIN_INFERENCE_SINE = 0.15
 FOCAL_LOG_SIGMA = 0.3
 FOCAL_FACTORS = np.exp(np.linspace(-0.9, 0.9, 37))
 
@@ -24,6 +27,10 @@ FOCAL_FACTORS = np.exp(np.linspace(-0.9, 0.9, 37))
 class Camera:
     focal_length: float
     principal_point: FloatArray
+
+    @property
+    def intrinsics(self) -> FloatArray:
+        return build_similarity(np.zeros(2), self.principal_point, self.focal_length)
 
     def transform(self, similarity: FloatArray) -> "Camera":
         """Return the camera of the image that `similarity` maps this camera's image to."""
@@ -41,7 +48,7 @@ class PlanePose:
 
 
 def estimate_camera(shape: tuple[int, ...], framing: Framing | None) -> Camera:
-    diagonal = float(np.hypot(*shape))
+    diagonal = math.hypot(*shape)
     if framing is None:
         return Camera(UNKNOWN_CROP_FOCAL_RATIO * diagonal, get_center(shape))
     source = np.array([framing.source_width, framing.source_height])
@@ -54,6 +61,18 @@ def estimate_camera(shape: tuple[int, ...], framing: Framing | None) -> Camera:
     if is_rotated or np.any(origin + size > 1.01 * source):
         return Camera(focal_length, get_center(shape))
     return Camera(focal_length, (source / 2 - origin) * scale - 0.5)
+
+
+def infer_vanishing_point(
+    line: FloatArray, other_point: FloatArray, camera: Camera
+) -> FloatArray | None:
+    """Return the vanishing point on `line` whose direction is perpendicular to `other_point`.
+
+    Return None where nearly every point of `line` would qualify.
+    """
+    other_axis = normalize_vectors(np.linalg.solve(camera.intrinsics, other_point))
+    axis = np.cross(normalize_vectors(line @ camera.intrinsics), other_axis)
+    return camera.intrinsics @ axis if np.linalg.norm(axis) > MIN_INFERENCE_SINE else None
 
 
 def estimate_plane_pose(vanishing_points: FloatArray, camera: Camera) -> PlanePose:
@@ -72,8 +91,7 @@ def estimate_plane_pose(vanishing_points: FloatArray, camera: Camera) -> PlanePo
     misfits = (cosines / cosine_sigma) ** 2 + (np.log(FOCAL_FACTORS) / FOCAL_LOG_SIGMA) ** 2
     best = int(np.argmin(misfits))
     x_axis, y_axis = axes[best] * np.where(np.diag(axes[best]) < 0, -1, 1)[:, None]
-    intrinsics = np.diag([focal_lengths[best], focal_lengths[best], 1.0])
-    intrinsics[:2, 2] = camera.principal_point
+    intrinsics = Camera(focal_lengths[best], camera.principal_point).intrinsics
     plane_to_image = intrinsics @ np.column_stack([x_axis, y_axis, [0, 0, 1]])
     normal = normalize_vectors(np.cross(x_axis, y_axis))
     tilt_degrees = float(np.degrees(np.arccos(min(abs(normal[2]), 1))))

@@ -13,6 +13,10 @@ VHS_TOLERANCE, VLAS_TOLERANCE = 0.5, 0.3
 CALIBRATION_FILE_NAME = "calibration.json"
 # T4 to T10 carry almost every score.
 SCORED_EDGE_COUNT = 7
+# One limit per measure of `extract_features`. Errors over 1.0 VHS are too rare to shape the fit,
+# and nearly all of those in the validation split exceed one of these.
+OUTLIER_LIMITS = [0.45, 0.35, 0.42, 0.48, 0.5, 0.19]
+OUTLIER_CONFIDENCE = 0.5
 
 
 class Calibration(CamelModel):
@@ -23,7 +27,9 @@ class Calibration(CamelModel):
 
     def estimate_confidence(self, features: FloatArray) -> float:
         scales = np.exp(np.array([self.vhs_weights, self.vlas_weights]) @ features)
-        return float(np.prod(np.tanh(np.array([VHS_TOLERANCE, VLAS_TOLERANCE]) / (2 * scales))))
+        chance = float(np.prod(np.tanh(np.array([VHS_TOLERANCE, VLAS_TOLERANCE]) / (2 * scales))))
+        is_outlier = np.any(features[1:] > np.log(OUTLIER_LIMITS))
+        return min(chance, OUTLIER_CONFIDENCE) if is_outlier else chance
 
 
 def load_calibration(weights_directory: Path) -> Calibration:

@@ -6,7 +6,7 @@ from enum import StrEnum
 import cv2
 import numpy as np
 from numpy.typing import NDArray
-from PIL import Image
+from PIL import Image, UnidentifiedImageError
 
 GrayImage = NDArray[np.uint8]
 
@@ -45,10 +45,12 @@ def decode_radiograph(content: bytes) -> GrayImage:
     if len(content) > MAX_UPLOAD_BYTES:
         raise ImageRefusedError(RefusalCode.IMAGE_TOO_LARGE, "The file is larger than 20 MB.")
     _validate_size(*_read_header_size(content))
-    image = cv2.imdecode(np.frombuffer(content, np.uint8), cv2.IMREAD_GRAYSCALE)
+    image = cv2.imdecode(np.frombuffer(content, np.uint8), cv2.IMREAD_ANYDEPTH)
     if image is None:
         raise ImageRefusedError(RefusalCode.IMAGE_TRUNCATED, TRUNCATED_MESSAGE)
-    return np.asarray(image, np.uint8)
+    # Detectors write 10 to 14 bits into a 16-bit file; its high byte alone would be almost black.
+    excess_bits = max(int(image.max()).bit_length() - 8, 0)
+    return np.asarray(np.right_shift(image, excess_bits), np.uint8)
 
 
 def _read_header_size(content: bytes) -> tuple[int, int]:
@@ -57,7 +59,7 @@ def _read_header_size(content: bytes) -> tuple[int, int]:
             return header.size
     except Image.DecompressionBombError as error:
         raise ImageRefusedError(RefusalCode.IMAGE_TOO_LARGE, TOO_MANY_PIXELS_MESSAGE) from error
-    except Image.UnidentifiedImageError as error:
+    except UnidentifiedImageError as error:
         message = "The file is not a JPEG, PNG or WebP image."
         raise ImageRefusedError(RefusalCode.NOT_AN_IMAGE, message) from error
     except (OSError, ValueError) as error:

@@ -19,6 +19,7 @@ from vertecor.engine.geometry import (
     build_similarity,
     get_center,
     get_segment_lengths,
+    normalize_vectors,
     transform_points,
 )
 from vertecor.engine.heatmaps import (
@@ -35,6 +36,9 @@ CROP_CENTER = get_center((THORAX_SIZE, THORAX_SIZE))
 OUTPUT_STRIDE = 2
 CELLS_PER_VERTEBRA = PIXELS_PER_VERTEBRA / OUTPUT_STRIDE
 ALIGNMENT_PASSES = 2
+# Mean lengths of T4 to T11 in the training labels, from which single dogs differ by about 2%.
+RELATIVE_VERTEBRA_LENGTHS = np.array([0.967, 0.977, 0.988, 1.0, 1.021, 1.046, 1.095, 1.17])
+SPACING_PENALTY = 4.0
 # Shift in crop pixels, scale, and rotation in radians.
 JITTERS = [
     build_similarity(CROP_CENTER, CROP_CENTER + np.array([x, y]), scale, angle)
@@ -73,7 +77,7 @@ class Localization:
 
 
 def localize_landmarks(
-    networks: list[Network], image: GrayImage, keypoints: FloatArray
+    networks: list[Network], image: GrayImage, keypoints: FloatArray, crop_count: int = len(JITTERS)
 ) -> Localization:
     """Refine the rough `keypoints` in an upright, rectified `image`."""
     shape = keypoints
@@ -81,14 +85,16 @@ def localize_landmarks(
         matrix = fit_thorax_crop(shape)
         [crop] = sample_crops(image, [matrix], THORAX_SIZE)
         shape = _predict_shape(networks[index % len(networks)], crop, matrix).shape
-    matrices = [jitter @ fit_thorax_crop(shape) for jitter in JITTERS]
+    matrices = [jitter @ fit_thorax_crop(shape) for jitter in JITTERS[:crop_count]]
     crops = sample_crops(image, matrices, THORAX_SIZE)
     predictions = [
         _predict_shape(networks[index % len(networks)], crop, matrix)
         for index, (crop, matrix) in enumerate(zip(crops, matrices, strict=True))
     ]
     shapes = np.array([prediction.shape for prediction in predictions])
-    return Localization(merge_shapes(shapes), predictions, crops[0])
+    merged = merge_shapes(shapes)
+    merged[EDGES] = regularize_spacing(merged[EDGES])
+    return Localization(merged, predictions, crops[0])
 
 
 def merge_shapes(shapes: FloatArray) -> FloatArray:
@@ -103,6 +109,18 @@ def merge_shapes(shapes: FloatArray) -> FloatArray:
     trim_count = len(shapes) // 4
     heart = np.sort(shapes[:, CARINA:], axis=0)[trim_count : len(shapes) - trim_count].mean(axis=0)
     return np.vstack([merged_edges, heart])
+
+
+def regularize_spacing(edges: FloatArray) -> FloatArray:
+    """Slide `edges` along the spine towards the usual growth from one vertebra to the next."""
+    positions = np.r_[0, np.cumsum(get_segment_lengths(edges))]
+    identity = np.eye(EDGE_COUNT)
+    irregularity = np.diff(np.diff(identity, axis=0) / RELATIVE_VERTEBRA_LENGTHS[:, None], axis=0)
+    smoothed = np.linalg.solve(
+        identity + SPACING_PENALTY * irregularity.T @ irregularity, positions
+    )
+    tangents = normalize_vectors(np.gradient(edges, axis=0))
+    return np.asarray(edges + (smoothed - positions)[:, None] * tangents)
 
 
 def _predict_shape(network: Network, crop: GrayImage, matrix: FloatArray) -> Prediction:

@@ -8,7 +8,7 @@ from vertecor.engine.confidence import extract_features, load_calibration
 from vertecor.engine.decoding import GrayImage
 from vertecor.engine.markup import build_landmarks, build_spine_lengths
 from vertecor.engine.networks import WEIGHTS_DIRECTORY, compute_model_version
-from vertecor.engine.quality import explain_low_confidence, find_geometric_fault
+from vertecor.engine.quality import explain_low_confidence, find_fault
 from vertecor.engine.reading import RadiographReader, Reading
 from vertecor.engine.results import (
     WARNING_CONFIDENCE,
@@ -19,12 +19,12 @@ from vertecor.engine.results import (
 )
 from vertecor.engine.scoring import Scores, score_shape
 
-MIN_VIEW_PROBABILITY = 0.5
+MIN_VIEW_PROBABILITY = 0.6
 MAX_CONFIDENCE = 0.99
 # The ceiling on confidence when a fault takes the image outside what calibration covers.
 FAULT_CONFIDENCE = 0.4
 # Below this the landmarks are arbitrary, and a score would only mislead.
-MIN_CONFIDENCE = 0.05
+MIN_CONFIDENCE, MIN_WRONG_VIEW_CONFIDENCE = 0.1, 0.3
 
 
 class Engine:
@@ -45,9 +45,9 @@ class Engine:
         shape = reading.localization.shape
         scores = score_shape(shape)
         view_ok = reading.view_probability >= MIN_VIEW_PROBABILITY
-        fault = find_geometric_fault(reading, scores) if view_ok else Reason.WRONG_VIEW
+        fault = find_fault(reading, scores) if view_ok else Reason.WRONG_VIEW
         confidence = self._calibration.estimate_confidence(extract_features(reading.localization))
-        if confidence < MIN_CONFIDENCE:
+        if confidence < (MIN_CONFIDENCE if view_ok else MIN_WRONG_VIEW_CONFIDENCE):
             raise UnmeasurableError(fault or _explain_failure(reading))
         if not scores.is_in_range:
             raise UnmeasurableError(fault or Reason.OUT_OF_RANGE)

@@ -22,13 +22,15 @@ from vertecor.engine.scoring import Scores, find_short_axis, score_shape
 
 STEEP_TILT_DEGREES = 32.0
 # How far a point may be inferred past the image border, in vertebrae.
-MAX_SPINE_OVERFLOW, MAX_HEART_OVERFLOW = 0.7, 0.1
+MAX_SPINE_OVERFLOW = 0.7
+# The networks put the apex of a cut-off heart just inside the border, in vertebrae.
+MIN_HEART_MARGIN = 0.2
 GLARE_LEVEL = 225
-MIN_SHARPNESS = 0.3
+BLURRED_SHARPNESS, UNUSABLE_SHARPNESS = 0.48, 0.34
 
 
-def find_geometric_fault(reading: Reading, scores: Scores) -> Reason | None:
-    """Return a fault that the networks cannot see, and which therefore forces a warning."""
+def find_fault(reading: Reading, scores: Scores) -> Reason | None:
+    """Return a fault that forces a warning, because the networks can be sure and wrong under it."""
     shape = reading.localization.shape
     spine = cut_spine(shape[EDGES], max(scores.long_axis, scores.short_axis))
     if _measure_overflow(reading, spine) > MAX_SPINE_OVERFLOW:
@@ -36,9 +38,11 @@ def find_geometric_fault(reading: Reading, scores: Scores) -> Reason | None:
     if _measure_overflow(reading, spine[:2]) > 0:
         return Reason.SPINE_CUT_OFF
     heart = np.vstack([shape[CARINA:KEYPOINT_COUNT], find_short_axis(shape)])
-    if _measure_overflow(reading, heart) > MAX_HEART_OVERFLOW:
+    if _measure_overflow(reading, heart) > -MIN_HEART_MARGIN:
         return Reason.ANATOMY_NOT_FOUND
-    return Reason.STEEP_ANGLE if _is_angle_unsafe(reading, scores) else None
+    if _is_angle_unsafe(reading, scores):
+        return Reason.STEEP_ANGLE
+    return Reason.BLUR if measure_sharpness(reading.localization) < UNUSABLE_SHARPNESS else None
 
 
 def explain_low_confidence(reading: Reading) -> Reason:
@@ -47,15 +51,19 @@ def explain_low_confidence(reading: Reading) -> Reason:
         return Reason.SPINE_CUT_OFF
     if _has_glare(localization):
         return Reason.GLARE
-    return Reason.BLUR if measure_sharpness(localization) < MIN_SHARPNESS else Reason.LOW_CONFIDENCE
+    return (
+        Reason.BLUR
+        if measure_sharpness(localization) < BLURRED_SHARPNESS
+        else Reason.LOW_CONFIDENCE
+    )
 
 
 def measure_sharpness(localization: Localization) -> float:
     """Return the ratio of fine detail to coarser detail in the middle of the thorax crop."""
     pixels = localization.crop.astype(np.float32)
-    fine, coarse = (cv2.GaussianBlur(pixels, (0, 0), sigma) for sigma in (1, 3))
-    middle = np.s_[30:-50, 40:-40]
-    return float(np.std((pixels - fine)[middle]) / (np.std((fine - coarse)[middle]) + 1e-3))
+    levels = np.array([cv2.GaussianBlur(pixels, (0, 0), sigma) for sigma in (0.8, 1.6, 3.2)])
+    fine, coarse = np.diff(levels, axis=0)[:, 30:-50, 40:-40].std(axis=(1, 2))
+    return float(fine / (coarse + 1e-3))
 
 
 def _measure_overflow(reading: Reading, points: FloatArray) -> float:
