@@ -1,9 +1,11 @@
 import json
 from contextlib import closing
 from http.client import HTTPConnection
+from uuid import UUID
 
 import pytest
 
+from tests.support.accounts import create_bearer_headers
 from tests.support.images import create_jpeg
 from tests.support.network import LOOPBACK
 from tests.support.requests import get_counters, measure_image, wait_for_job
@@ -16,8 +18,8 @@ def connection(stack):
         yield connection
 
 
-def send_headers(connection, path, headers):
-    connection.putrequest("POST", path)
+def send_headers(connection, path, headers, method="POST"):
+    connection.putrequest(method, path)
     for name, value in headers.items():
         connection.putheader(name, value)
     connection.endheaders()
@@ -90,10 +92,24 @@ def test_api_restarted_mid_upload(stack, account, connection, list_new_files):
     ],
 )
 def test_oversized_body_is_refused_before_it_is_sent(
-    connection, path, content_type, content_length
+    connection, account, path, content_type, content_length
 ):
-    send_headers(connection, path, {"Content-Type": content_type, "Content-Length": content_length})
+    headers = {**account.headers, "Content-Type": content_type, "Content-Length": content_length}
+    send_headers(connection, path, headers)
 
     response = connection.getresponse()
 
     assert (response.status, json.load(response)["code"]) == (413, "request_too_large")
+
+
+@pytest.mark.parametrize(
+    "route", ["POST /analysis", "POST /bug-reports", "POST /sync", f"PUT /images/{UUID(int=1)}"]
+)
+def test_unknown_token_is_refused_before_the_body_is_sent(connection, route):
+    method, path = route.split()
+    headers = {"Content-Type": "multipart/form-data; boundary=x", "Content-Length": 2**20}
+    send_headers(connection, path, {**headers, **create_bearer_headers("unknown")}, method)
+
+    response = connection.getresponse()
+
+    assert (response.status, json.load(response)["code"]) == (401, "unauthorized")

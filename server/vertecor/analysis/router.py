@@ -8,7 +8,7 @@ from vertecor.analysis import service
 from vertecor.analysis.files import RunFile
 from vertecor.analysis.schemas import AnalysisCreated, AnalysisForm, AnalysisStatus
 from vertecor.analysis.submission import submit_analysis
-from vertecor.auth.dependencies import CurrentMember
+from vertecor.auth.dependencies import CurrentMember, LargeBodyRoute
 from vertecor.auth.schemas import Profile
 from vertecor.web.dependencies import ResourcesDep
 from vertecor.web.responses import JPEG_RESPONSES, JpegResponse
@@ -16,7 +16,7 @@ from vertecor.web.uploads import MAX_UPLOAD_BODY_BYTES, process_upload
 
 MAX_WAIT_SECONDS = 30
 
-router = APIRouter(tags=["analysis"])
+router = APIRouter(tags=["analysis"], route_class=LargeBodyRoute)
 
 JobId = Annotated[UUID, Path(alias="jobId")]
 IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,128}$")]

@@ -4,14 +4,14 @@ from typing import Annotated
 from fastapi import APIRouter, Form
 from starlette.concurrency import run_in_threadpool
 
-from vertecor.auth.dependencies import CurrentMember
+from vertecor.auth.dependencies import CurrentMember, LargeBodyRoute
 from vertecor.bug_reports import service
 from vertecor.bug_reports.schemas import BugReportCreated, BugReportForm
 from vertecor.rate_limits.service import RateLimit, count_attempt
 from vertecor.web.dependencies import ResourcesDep
 from vertecor.web.uploads import MAX_UPLOAD_BODY_BYTES, process_upload
 
-router = APIRouter(tags=["bug reports"])
+router = APIRouter(tags=["bug reports"], route_class=LargeBodyRoute)
 
 
 @router.post("/bug-reports", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES)

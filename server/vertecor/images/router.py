@@ -4,14 +4,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Response, UploadFile
 
-from vertecor.auth.dependencies import CurrentMember
+from vertecor.auth.dependencies import CurrentMember, LargeBodyRoute
 from vertecor.images import service
 from vertecor.images.files import ImageVariant
 from vertecor.web.dependencies import ResourcesDep
 from vertecor.web.responses import JPEG_RESPONSES, JpegResponse
 from vertecor.web.uploads import MAX_UPLOAD_BODY_BYTES, process_upload
 
-router = APIRouter(tags=["images"])
+router = APIRouter(tags=["images"], route_class=LargeBodyRoute)
 
 ImageId = Annotated[UUID, Path(alias="imageId")]
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, Response, WebSocket
 from pydantic import AwareDatetime
 from pydantic_core import to_json
 
-from vertecor.auth.dependencies import CurrentMember
+from vertecor.auth.dependencies import CurrentMember, LargeBodyRoute
 from vertecor.sync import live, pull, push
 from vertecor.sync.schemas import PushRequest, PushResponse, SyncPage
 from vertecor.web.dependencies import ResourcesDep
@@ -13,7 +13,7 @@ MAX_PAGE_SIZE = 500
 # A full batch of measurements with the longest notes and polylines.
 MAX_PUSH_BODY_BYTES = 4 * 1024 * 1024
 
-router = APIRouter(tags=["sync"])
+router = APIRouter(tags=["sync"], route_class=LargeBodyRoute)
 
 
 class EncodedJsonResponse(Response):
