@@ -2,8 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import time_machine
-from sqlalchemy import text
 
+from tests.support.database import has_blocked_session
 from tests.support.requests import run_in_parallel
 from tests.support.sync import build_patient, build_record_set
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
@@ -11,11 +11,6 @@ from vertecor.auth.tokens import authenticate_token
 from vertecor.clock import get_current_time
 from vertecor.sync.push import apply_request
 from vertecor.sync.schemas import PushRequest
-
-BLOCKED_SESSION_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 def list_names(page):
@@ -26,10 +21,6 @@ def test_transaction_that_commits_late_is_still_pulled(resources, device, collea
     member = authenticate_token(resources, device.account.token)
     late_request = PushRequest.model_validate(build_record_set([build_patient(name="Late")]))
 
-    def has_blocked_session():
-        with resources.database.begin() as session:
-            return session.scalar(BLOCKED_SESSION_COUNT) > 0
-
     with ThreadPoolExecutor(1) as executor:
         with resources.database.begin() as late_session:
             apply_request(late_session, member, late_request)
@@ -38,7 +29,8 @@ def test_transaction_that_commits_late_is_still_pulled(resources, device, collea
                 colleague_device.push, patients=[build_patient(name="Second")]
             )
             wait_until(
-                lambda: second_push.done() or has_blocked_session(), "the push ends or waits"
+                lambda: second_push.done() or has_blocked_session(resources.database),
+                "the push ends or waits",
             )
             first_page = device.pull()
         second_push.result(TIMEOUT_SECONDS)

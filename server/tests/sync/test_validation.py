@@ -1,4 +1,5 @@
 import json
+from datetime import datetime
 from uuid import uuid4
 
 import pytest
@@ -11,6 +12,7 @@ from tests.support.sync import (
     build_study,
     get_timestamp,
 )
+from vertecor.sync.records import format_timestamp
 from vertecor.sync.schemas import MAX_BATCH_SIZE, PushResponse, SyncPage
 
 
@@ -115,3 +117,9 @@ def test_responses_match_their_declared_models(device):
 
     assert PushResponse.model_validate(pushed).model_dump(mode="json") == pushed
     assert SyncPage.model_validate(page).model_dump(mode="json") == page
+
+
+def test_timestamp_in_the_database_time_zone_is_sent_in_utc():
+    timestamp = datetime.fromisoformat("2025-03-07T01:00:00+02:00")
+
+    assert format_timestamp(timestamp) == "2025-03-06T23:00:00.000Z"

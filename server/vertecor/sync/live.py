@@ -4,15 +4,19 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect, status
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.concurrency import run_in_threadpool
 
 from vertecor.auth.tokens import authenticate_token
 from vertecor.errors import ApiError
+from vertecor.logs import log_exception
 from vertecor.resources import Resources
 from vertecor.sync.store import get_clinic_topic
 
 PULL_MESSAGE = "pull"
 TOKEN_TIMEOUT_SECONDS = 10
+# Closes the socket of a revoked token in a clinic that has no changes.
+TOKEN_RECHECK_INTERVAL_SECONDS = 60
 # Merges the signals of a burst of pushes.
 MIN_SIGNAL_INTERVAL_SECONDS = 0.2
 
@@ -27,6 +31,9 @@ async def serve_signals(websocket: WebSocket, resources: Resources) -> None:
                 await _signal_until_closed(websocket, resources, message.get("text") or "")
         except (ApiError, TimeoutError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        except SQLAlchemyError as error:
+            log_exception("database_unavailable", error)
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def _signal_until_closed(websocket: WebSocket, resources: Resources, token: str) -> None:
@@ -46,11 +53,15 @@ async def _signal_until_closed(websocket: WebSocket, resources: Resources, token
 async def _send_signals(websocket: WebSocket, resources: Resources, token: str) -> None:
     member = await run_in_threadpool(authenticate_token, resources, token)
     with resources.notifications.subscribe(get_clinic_topic(member.clinic_id)) as notification:
+        # The first signal covers the changes made while the device was disconnected.
+        notification.set()
         while True:
-            # The first signal covers the changes made while the device was disconnected.
-            await websocket.send_text(PULL_MESSAGE)
-            await asyncio.sleep(MIN_SIGNAL_INTERVAL_SECONDS)
-            await notification.wait()
+            with suppress(TimeoutError):
+                await asyncio.wait_for(notification.wait(), TOKEN_RECHECK_INTERVAL_SECONDS)
+            has_changes = notification.is_set()
             notification.clear()
-            # The member may have signed out or been removed since the last signal.
+            # The member may have signed out or been removed since the last check.
             await run_in_threadpool(authenticate_token, resources, token)
+            if has_changes:
+                await websocket.send_text(PULL_MESSAGE)
+                await asyncio.sleep(MIN_SIGNAL_INTERVAL_SECONDS)

@@ -29,7 +29,7 @@ MAX_COORDINATE = 100_000
 
 def format_timestamp(timestamp: datetime) -> str:
     """Match JavaScript's `toISOString`, so that string order is chronological order."""
-    return timestamp.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return timestamp.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 def _convert_to_utc(timestamp: datetime) -> datetime:
