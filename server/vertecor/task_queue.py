@@ -37,7 +37,7 @@ class TaskQueue:
             # The SQL transport rejects `polling_interval` as an option, and defaults to 1 s.
             SqlTransport.polling_interval = POLLING_INTERVAL_SECONDS
             # A disconnection during a poll raises the second, which would end the worker.
-            SqlTransport.connection_errors = (OperationalError, PendingRollbackError)
+            SqlTransport.connection_errors = (OperationalError, PendingRollbackError)  # type: ignore[assignment]
             self.celery.conf.broker_transport_options = {
                 "pool_pre_ping": True,
                 "hide_parameters": True,
