@@ -4,24 +4,22 @@ import {
   createClinic,
   createMember,
   expect,
+  getButton,
+  getField,
+  getHeading,
   getStack,
   listAppFiles,
   restartApp,
   runSql,
   setAirplaneMode,
   signIn,
+  tapButton,
   test,
   type Page,
   type PatientOptions,
 } from "./support";
-import { getField, openSettings, tapButton } from "./support/account-screens";
-import {
-  getButton,
-  getHeading,
-  importImage,
-  openCapture,
-  saveToPatient,
-} from "./support/measuring";
+import { openSettings } from "./support/account-screens";
+import { importImage, openCapture, saveToPatient } from "./support/measuring";
 import { exportReport } from "./support/reports";
 import { openPatients, startSyncing, toggleSync } from "./support/sync";
 

@@ -6,10 +6,11 @@ import {
   expect,
   setAirplaneMode,
   signIn,
+  tapButton,
   test,
   type Page,
 } from "../support";
-import { openSettings, tapButton } from "../support/account-screens";
+import { openSettings } from "../support/account-screens";
 import { createJsonClient, openPatients, toggleSync } from "../support/sync";
 
 const CLINIC_NAME = "Riverside Small Animal Cardiology and Referral Centre";

@@ -28,5 +28,3 @@ export async function openSettings(page: Page, rowLabel?: string): Promise<void>
     await tapButton(page, rowLabel);
   }
 }
-
-export { getField, tapButton };

@@ -65,5 +65,3 @@ export async function createBlankImage(page: Page, width: number, height: number
   writeFileSync(path, dataUrl.split(",")[1]!, "base64");
   return path;
 }
-
-export { getButton, getHeading } from "./locators";

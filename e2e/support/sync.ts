@@ -2,8 +2,9 @@ import { expect, type Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { createApiClient, type ApiClient } from "../../src/core/api/api-client";
 import type { FileTransfer } from "../../src/core/services/network";
-import { openSettings, tapButton } from "./account-screens";
+import { openSettings } from "./account-screens";
 import type { TestAccount } from "./clinics";
+import { tapButton } from "./locators";
 import { runSql } from "./server";
 import { getStack } from "./stack";
 

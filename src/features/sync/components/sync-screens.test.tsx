@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildAutoMeasurement, buildPatientDetails, buildProfile } from "../../../../test/builders";
 import { createSignedInDevice } from "../../../../test/devices";
 import { createFakeSyncServer } from "../../../../test/fakes/sync-server";
-import { pressButton, renderApp } from "../../../../test/render-app";
+import { openSettings, pressButton, renderApp } from "../../../../test/render-app";
 import { createSyncDevice, syncInOrder } from "../../../../test/sync/sync-device";
 import { openSyncSettings } from "../data/sync-settings";
 
@@ -14,11 +14,6 @@ async function createDevices({ isSyncEnabled = false } = {}) {
   await settings.writeValue({ enabled: isSyncEnabled, lastSyncedAt: null });
   const device = await createSyncDevice(server, undefined, services);
   return { device, colleague: await createSyncDevice(server), patient };
-}
-
-async function openSettings() {
-  fireEvent.press(await screen.findByRole("tab", { name: "Settings" }));
-  await screen.findByRole("heading", { name: "Cloud sync" });
 }
 
 async function toggleSync(value: boolean) {

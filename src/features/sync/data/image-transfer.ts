@@ -20,7 +20,7 @@ export interface ImageDownload {
   variantIndex: number;
 }
 
-/** Resolves to false on 404: the study was deleted, which the record lane learns separately. */
+/** Resolves to false on 404: the study was deleted, which the record pipeline learns separately. */
 async function runTransfer(
   run: SyncRun,
   transfer: (signal: AbortSignal) => Promise<unknown>,

@@ -4,7 +4,7 @@ import type { RecordReference } from "../../../core/database/change-queue";
 import type { FileStore } from "../../../core/services/storage";
 import type { Progress } from "../domain/sync-status";
 
-/** What one run of the record or image lane works with. */
+/** What one run of the record or image pipeline works with. */
 export interface SyncRun {
   account: Pick<Account, "accountKey" | "records">;
   api: ApiClient;

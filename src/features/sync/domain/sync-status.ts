@@ -29,7 +29,7 @@ export interface SyncSummary {
   losses: Loss[];
 }
 
-export interface LaneStatus {
+export interface PipelineStatus {
   progress: Progress | null;
   /** The failure of the last run, or null. */
   error: unknown;
@@ -38,8 +38,8 @@ export interface LaneStatus {
 export interface SyncStatus extends SyncSummary {
   isEnabled: boolean;
   lastSyncedAt: string | null;
-  records: LaneStatus;
-  images: LaneStatus;
+  records: PipelineStatus;
+  images: PipelineStatus;
 }
 
 export interface StatusLine {

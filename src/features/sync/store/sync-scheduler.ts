@@ -8,7 +8,7 @@ import { pushDeletions } from "../data/push";
 import { syncRecords } from "../data/record-sync";
 import { createRetryingTask, type RetryingTask } from "../data/retrying-task";
 import type { SyncRun } from "../data/sync-run";
-import type { LaneStatus } from "../domain/sync-status";
+import type { PipelineStatus } from "../domain/sync-status";
 
 /** Covers a blocked or silently dropped WebSocket, well inside the one-minute delivery limit. */
 export const POLL_INTERVAL_MS = 20_000;
@@ -20,10 +20,10 @@ export interface SyncDependencies {
   token: string;
 }
 
-type Lane = "records" | "images";
+type Pipeline = "records" | "images";
 
 export interface SchedulerEvents {
-  onLaneChange(lane: Lane, status: Partial<LaneStatus>): void;
+  onPipelineChange(pipeline: Pipeline, status: Partial<PipelineStatus>): void;
   onRecordsSynced(): Promise<void>;
   /** Called when the queue, the refusals or the losses may have changed. */
   onSummaryChange(): Promise<void>;
@@ -31,7 +31,7 @@ export interface SchedulerEvents {
 
 /**
  * Syncs until `signal` aborts, and returns the function that starts a run at once. Records and
- * images run in separate lanes, so that a long image transfer never delays a record.
+ * images run in separate pipelines, so that a long image transfer never delays a record.
  */
 export function startScheduler(
   { services, account, api, token }: SyncDependencies,
@@ -39,10 +39,13 @@ export function startScheduler(
   events: SchedulerEvents,
   signal: AbortSignal,
 ): () => void {
-  function createLane(lane: Lane, runLane: (run: SyncRun) => Promise<void>): RetryingTask {
-    function reportStatus(status: Partial<LaneStatus>): void {
+  function createPipeline(
+    pipeline: Pipeline,
+    runPipeline: (run: SyncRun) => Promise<void>,
+  ): RetryingTask {
+    function reportStatus(status: Partial<PipelineStatus>): void {
       if (!signal.aborted) {
-        events.onLaneChange(lane, status);
+        events.onPipelineChange(pipeline, status);
       }
     }
     const run: SyncRun = {
@@ -54,7 +57,7 @@ export function startScheduler(
     };
     return createRetryingTask(async () => {
       try {
-        await runLane(run).finally(events.onSummaryChange);
+        await runPipeline(run).finally(events.onSummaryChange);
         reportStatus({ progress: null, error: null });
       } catch (error) {
         reportStatus({ progress: null, error });
@@ -63,27 +66,27 @@ export function startScheduler(
     }, signal);
   }
 
-  const imageLane = createLane("images", syncImages);
-  const recordLane = createLane("records", async (run) => {
+  const imagePipeline = createPipeline("images", syncImages);
+  const recordPipeline = createPipeline("records", async (run) => {
     if (!isEnabled) {
       return pushDeletions(run);
     }
     await syncRecords(run);
-    imageLane.requestRun();
+    imagePipeline.requestRun();
     await events.onRecordsSynced();
   });
 
   function syncNow(): void {
-    recordLane.forceRun();
+    recordPipeline.forceRun();
     if (isEnabled) {
-      imageLane.forceRun();
+      imagePipeline.forceRun();
     }
   }
 
   const unsubscribeRecords = account.records.subscribe((origin) => {
     if (origin === "local") {
       void events.onSummaryChange();
-      recordLane.requestRun();
+      recordPipeline.requestRun();
     }
   });
   const unsubscribeNetwork = services.network.subscribe(() => {
@@ -103,10 +106,10 @@ export function startScheduler(
   });
 
   if (isEnabled) {
-    const pollTimer = setInterval(recordLane.requestRun, POLL_INTERVAL_MS);
+    const pollTimer = setInterval(recordPipeline.requestRun, POLL_INTERVAL_MS);
     signal.addEventListener("abort", () => clearInterval(pollTimer));
-    listenForUpdates(services, token, recordLane.forceRun, signal);
+    listenForUpdates(services, token, recordPipeline.forceRun, signal);
   }
-  recordLane.requestRun();
+  recordPipeline.requestRun();
   return syncNow;
 }

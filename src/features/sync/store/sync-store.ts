@@ -7,7 +7,7 @@ import {
   listLosses,
   readSyncSummary,
 } from "../data/sync-summary";
-import type { LaneStatus, SyncStatus, SyncSummary } from "../domain/sync-status";
+import type { PipelineStatus, SyncStatus, SyncSummary } from "../domain/sync-status";
 import { startScheduler, type SyncDependencies } from "./sync-scheduler";
 
 export interface SyncState extends SyncStatus {
@@ -20,7 +20,7 @@ export interface SyncState extends SyncStatus {
   dismissLosses(): Promise<void>;
 }
 
-const IDLE_LANE: LaneStatus = { progress: null, error: null };
+const IDLE_PIPELINE: PipelineStatus = { progress: null, error: null };
 
 export function createSyncStore(dependencies: SyncDependencies): StoreApi<SyncState> {
   const { accountKey, records } = dependencies.account;
@@ -56,15 +56,15 @@ export function createSyncStore(dependencies: SyncDependencies): StoreApi<SyncSt
       if (!isStarted) {
         return;
       }
-      set({ isEnabled, isLoaded: true, records: IDLE_LANE, images: IDLE_LANE });
+      set({ isEnabled, isLoaded: true, records: IDLE_PIPELINE, images: IDLE_PIPELINE });
       void refreshSummary();
       const controller = new AbortController();
       const forceRun = startScheduler(
         dependencies,
         isEnabled,
         {
-          onLaneChange: (lane, status) =>
-            set((state) => ({ [lane]: { ...state[lane], ...status } })),
+          onPipelineChange: (pipeline, status) =>
+            set((state) => ({ [pipeline]: { ...state[pipeline], ...status } })),
           onRecordsSynced: storeSyncTime,
           onSummaryChange: refreshSummary,
         },
@@ -80,8 +80,8 @@ export function createSyncStore(dependencies: SyncDependencies): StoreApi<SyncSt
       waitingCount: 0,
       refusals: [],
       losses: [],
-      records: IDLE_LANE,
-      images: IDLE_LANE,
+      records: IDLE_PIPELINE,
+      images: IDLE_PIPELINE,
 
       startSync() {
         isStarted = true;

@@ -34,17 +34,17 @@ export function MeasurementOverlay({
     {
       color: palette.shortAxis,
       ends: [landmarks.shortA, landmarks.shortB],
-      lane: spineLengths.shortAxis,
+      spineLine: spineLengths.shortAxis,
     },
     {
       color: palette.atrialLine,
       ends: [landmarks.laCarina, landmarks.laCaudal],
-      lane: spineLengths.leftAtrium,
+      spineLine: spineLengths.leftAtrium,
     },
     {
       color: palette.longAxis,
       ends: [landmarks.carinaVentral, landmarks.apex],
-      lane: spineLengths.longAxis,
+      spineLine: spineLengths.longAxis,
     },
   ];
   // The inverse of the placement, so that a label is upright and measured in points.
@@ -70,9 +70,9 @@ export function MeasurementOverlay({
           )}
         </G>
       ))}
-      {axes.map(({ color, ends, lane }) => (
+      {axes.map(({ color, ends, spineLine }) => (
         <G key={color}>
-          <CasedLine points={lane} color={color} width={2 * pixelsPerPoint} />
+          <CasedLine points={spineLine} color={color} width={2 * pixelsPerPoint} />
           <CasedLine points={ends} color={color} width={2 * pixelsPerPoint} />
           {ends.map(({ x, y }, index) => (
             <Circle
