@@ -33,7 +33,6 @@ export const palette = {
   darkPressed: "#2B505E",
   onDark: "#FFFFFF",
   secondaryOnDark: "#B9D7E0",
-  errorOnDark: "#F87171",
   black: "#000000",
   scrim: "rgba(10, 32, 41, 0.6)",
 
