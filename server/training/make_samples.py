@@ -12,13 +12,14 @@ from scipy.interpolate import RBFInterpolator
 
 from training.dataset import Label, load_radiographs
 from training.degradation import blur_pixels, quantize_pixels
-from vertecor.engine.anatomy import EDGES, KEYPOINT_COUNT, THORAX_SIZE, fit_thorax_crop
+from vertecor.engine.anatomy import CROP_CENTER, EDGES, KEYPOINT_COUNT, fit_thorax_crop
 from vertecor.engine.decoding import GrayImage
 from vertecor.engine.geometry import (
     FloatArray,
     build_resize_matrix,
     build_similarity,
     get_center,
+    get_perpendicular,
     transform_points,
 )
 from vertecor.engine.scoring import score_shape
@@ -28,7 +29,7 @@ SHAPE_COUNT = 14
 CANVAS_SHAPE = (1200, 1520)
 GRID_STEP = 8
 CROP_TO_CANVAS = build_similarity(
-    get_center((THORAX_SIZE, THORAX_SIZE)),
+    CROP_CENTER,
     get_center(CANVAS_SHAPE) + np.array([30, 50]),
     scale=6.9,
     angle=-0.22,
@@ -59,8 +60,7 @@ def _place_on_canvas(label: Label) -> FloatArray:
 def _select_control_points(shape: FloatArray) -> FloatArray:
     """Return the keypoints, part of the outline, and a dorsal row that keeps endplates upright."""
     edges = shape[EDGES]
-    steps = np.gradient(edges, axis=0)
-    dorsal_row = edges + 0.6 * steps[:, ::-1] * [1, -1]
+    dorsal_row = edges + 0.6 * get_perpendicular(np.gradient(edges, axis=0))
     return np.vstack([shape[:KEYPOINT_COUNT], shape[KEYPOINT_COUNT:-4:5], dorsal_row])
 
 

@@ -9,7 +9,7 @@ from numpy.random import Generator
 from training.dataset import Radiograph
 from training.degradation import choose_fill_level, degrade_image, draw_calipers
 from training.negatives import create_non_radiograph, crop_other_body_part
-from vertecor.engine.anatomy import KEYPOINT_COUNT, SURVEY_SIZE, View
+from vertecor.engine.anatomy import KEYPOINT_COUNT, SURVEY_CENTER, SURVEY_SIZE, View
 from vertecor.engine.decoding import GrayImage
 from vertecor.engine.geometry import (
     FloatArray,
@@ -91,14 +91,14 @@ def _crop_source(source: SurveySource, random: Generator) -> SurveySource:
 
 
 def _choose_placement(source: SurveySource, shows_border: bool, random: Generator) -> FloatArray:
-    center, crop_center = get_center(source.image.shape), get_center(CROP_SHAPE)
+    center = get_center(source.image.shape)
     # The wide range of aspect ratios hides which sources were squashed.
     stretch = np.diag([np.exp(random.normal(0.03, 0.13)), 1, 1])
     extent = 2 * float(np.max(transform_points(stretch, center)))
     zoom = random.uniform(0.55, 1.05) if shows_border else random.uniform(0.9, 1.65)
     placement = build_similarity(
         transform_points(stretch, center),
-        crop_center + random.normal(0, 0.05 * SURVEY_SIZE, 2),
+        SURVEY_CENTER + random.normal(0, 0.05 * SURVEY_SIZE, 2),
         zoom * SURVEY_SIZE / extent,
         random.uniform(-0.7, 0.7) if random.random() < 0.2 else random.normal(0, 0.12),
     )

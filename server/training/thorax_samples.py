@@ -13,6 +13,7 @@ from vertecor.engine.anatomy import (
     APEX,
     ATRIUM,
     CARINA,
+    CROP_CENTER,
     KEYPOINT_COUNT,
     OUTLINE,
     PIXELS_PER_VERTEBRA,
@@ -24,14 +25,12 @@ from vertecor.engine.geometry import (
     FloatArray,
     build_resize_matrix,
     build_similarity,
-    get_center,
     get_perpendicular,
     get_scale,
     transform_points,
 )
 from vertecor.engine.preprocessing import OVERSAMPLING, Tensor, normalize_crop, shrink_image
 
-CROP_CENTER = get_center((THORAX_SIZE, THORAX_SIZE))
 MASK_SUPERSAMPLING = 4
 WARP_GRID_STEP = 6
 # The grid extends one cell past the crop, because `cv2.resize` does not extrapolate.

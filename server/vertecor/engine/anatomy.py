@@ -8,7 +8,7 @@ from enum import IntEnum
 
 import numpy as np
 
-from vertecor.engine.geometry import FloatArray, fit_similarity, get_segment_lengths
+from vertecor.engine.geometry import FloatArray, fit_similarity, get_center, get_segment_lengths
 
 EDGE_COUNT = 9
 EDGES = slice(0, EDGE_COUNT)
@@ -19,6 +19,8 @@ OUTLINE = slice(KEYPOINT_COUNT, KEYPOINT_COUNT + OUTLINE_POINT_COUNT)
 
 SURVEY_SIZE = 128
 THORAX_SIZE = 192
+SURVEY_CENTER = get_center((SURVEY_SIZE, SURVEY_SIZE))
+CROP_CENTER = get_center((THORAX_SIZE, THORAX_SIZE))
 
 # Approximate mean keypoints in vertebrae, with T4 at the origin and T10 on the x axis.
 MEAN_KEYPOINTS = np.array(
@@ -41,7 +43,7 @@ class View(IntEnum):
 
 def fit_thorax_crop(shape: FloatArray) -> FloatArray:
     """Return the similarity from the coordinates of `shape` to the aligned thorax crop."""
-    template = (MEAN_KEYPOINTS - THORAX_CENTER) * PIXELS_PER_VERTEBRA + (THORAX_SIZE - 1) / 2
+    template = (MEAN_KEYPOINTS - THORAX_CENTER) * PIXELS_PER_VERTEBRA + CROP_CENTER
     return fit_similarity(shape[ALIGNMENT_INDICES], template[ALIGNMENT_INDICES])
 
 

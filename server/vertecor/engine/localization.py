@@ -6,6 +6,7 @@ import numpy as np
 
 from vertecor.engine.anatomy import (
     CARINA,
+    CROP_CENTER,
     EDGE_COUNT,
     EDGES,
     PIXELS_PER_VERTEBRA,
@@ -17,7 +18,6 @@ from vertecor.engine.geometry import (
     FloatArray,
     build_resize_matrix,
     build_similarity,
-    get_center,
     get_segment_lengths,
     normalize_vectors,
     transform_points,
@@ -32,7 +32,6 @@ from vertecor.engine.heatmaps import (
 from vertecor.engine.networks import Network
 from vertecor.engine.preprocessing import sample_crops
 
-CROP_CENTER = get_center((THORAX_SIZE, THORAX_SIZE))
 OUTPUT_STRIDE = 2
 CELLS_PER_VERTEBRA = PIXELS_PER_VERTEBRA / OUTPUT_STRIDE
 ALIGNMENT_PASSES = 2

@@ -30,7 +30,7 @@ class Reading:
     image_shape: tuple[int, ...]
     view_probability: float
     frame: TiltedFrame | None
-    """Corrected only if its surround is a scene; otherwise its homography starts in the plane."""
+    """Its homography has been applied only if its surround is `Surround.SCENE`."""
 
 
 class RadiographReader:

@@ -4,9 +4,10 @@ import numpy as np
 from scipy.special import log_softmax, softmax
 
 from vertecor.engine.anatomy import (
+    CROP_CENTER,
     PIXELS_PER_VERTEBRA,
+    SURVEY_CENTER,
     SURVEY_SIZE,
-    THORAX_SIZE,
     View,
     fit_thorax_crop,
 )
@@ -24,7 +25,6 @@ from vertecor.engine.networks import Network
 from vertecor.engine.orientation import ORIENTATIONS, POSE_COUNT, Orientation
 from vertecor.engine.preprocessing import OVERSAMPLING, sample_crops, shrink_image
 
-SURVEY_CENTER = get_center((SURVEY_SIZE, SURVEY_SIZE))
 # Fields of view around the thorax, in vertebrae.
 LOCATION_FIELD = 19.0
 VIEW_FIELDS = (13.5, 15.5, 18.0, 21.0)
@@ -67,7 +67,7 @@ def _fit_whole_image(image: GrayImage) -> FloatArray:
 
 def _fit_field(image: GrayImage, shape: FloatArray, side_vertebrae: float) -> FloatArray:
     crop_to_image = np.linalg.inv(fit_thorax_crop(shape))
-    center = transform_points(crop_to_image, get_center((THORAX_SIZE, THORAX_SIZE)))
+    center = transform_points(crop_to_image, CROP_CENTER)
     side = side_vertebrae * PIXELS_PER_VERTEBRA * get_scale(crop_to_image)
     bounded_side = np.clip(side, 0.2 * max(image.shape), 1.3 * max(image.shape))
     return build_similarity(center, SURVEY_CENTER, SURVEY_SIZE / bounded_side)
