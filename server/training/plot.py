@@ -30,7 +30,8 @@ def draw_bland_altman(axes: Axes, records: Records, score: str) -> None:
     limits = f"{bias - margin:+.2f} to {bias + margin:+.2f}"
     axes.set_title(f"{score.upper()}: bias {bias:+.2f}, 95% limits {limits}")
     axes.set(xlabel="Mean of engine and label (vertebrae)", ylabel="Engine minus label")
-    axes.legend()
+    axes.margins(y=0.2)
+    axes.legend(loc="upper right", ncols=2)
 
 
 def draw_calibration(axes: Axes, records: Records, split: str) -> None:
@@ -44,7 +45,7 @@ def draw_calibration(axes: Axes, records: Records, split: str) -> None:
     axes.axvline(WARNING_CONFIDENCE, color=AMBER, linestyle="--", label="Warning threshold")
     axes.plot(*points.T, color=TEAL, marker="o")
     for (x, y), group in zip(points, groups, strict=True):
-        axes.annotate(f"n={group.sum()}", (x, y), (-24, 8), textcoords="offset points", fontsize=8)
+        axes.annotate(f"n={group.sum()}", (x, y), (4, -13), textcoords="offset points", fontsize=8)
     axes.set(xlabel="Confidence", ylabel="Share within 0.5 VHS and 0.3 VLAS", ylim=(-0.03, 1.08))
     axes.set_title(f"{split.capitalize()} split, clean and damaged")
     axes.legend(loc="lower right")
