@@ -38,7 +38,9 @@ def write_pseudo_labels(
     for item in unlabelled[:limit]:
         image = item.read_image()
         keypoints = locate_thorax(reader.survey_network, image)
-        localization = localize_landmarks(reader.landmark_networks, image, keypoints, CROP_COUNT)
+        localization = localize_landmarks(
+            reader.landmark_networks, reader.executor, image, keypoints, CROP_COUNT
+        )
         shapes[item.id] = localization.shape
         uncertainties.append(extract_features(localization).sum())
     vhs = np.array([score_shape(shape).vhs for shape in shapes.values()])

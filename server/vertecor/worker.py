@@ -24,12 +24,15 @@ from vertecor.task_queue import TaskName
 
 MAIL_RETRY_DELAYS_SECONDS = (5, 30, 120, 600)
 PROCESS_START_TIMEOUT_SECONDS = 120
+# Lets the API and the database answer first on a machine that they share with a busy worker.
+NICE_INCREMENT = 10
 
 
 def run_worker(
     resources: Resources, create_engine: Callable[[], MeasuringEngine], process_count: int
 ) -> None:
     """Block until shutdown. Each of `process_count` processes calls `create_engine` once."""
+    os.nice(NICE_INCREMENT)
     settings = resources.settings
     celery = resources.tasks.celery
     get_engine = cache(create_engine)

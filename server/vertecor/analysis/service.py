@@ -21,7 +21,7 @@ from vertecor.resources import Resources
 from vertecor.usage.service import add_usage, check_save_allowed, get_usage
 
 # A worker that dies sends no notification, so a long poll also reads the job at this interval.
-RECHECK_INTERVAL_SECONDS = 2
+RECHECK_INTERVAL_SECONDS = 5
 
 
 async def wait_for_status(

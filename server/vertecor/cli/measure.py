@@ -42,9 +42,8 @@ def measure_files(
     """Measure image files, in order. A bad file gets an error, and the rest still run."""
     from vertecor.engine.measuring import Engine
 
-    parallel_file_count = min(threads, len(files))
-    engine = Engine(threads // parallel_file_count)
-    executor = ThreadPoolExecutor(parallel_file_count)
+    engine = Engine(threads)
+    executor = ThreadPoolExecutor(threads)
     try:
         results = executor.map(partial(measure_file, engine), files)
         if as_json:

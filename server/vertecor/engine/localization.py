@@ -1,6 +1,8 @@
 """The second stage: precise landmarks from an ensemble, on jittered crops of the thorax."""
 
+from concurrent.futures import Executor
 from dataclasses import dataclass
+from itertools import cycle
 
 import numpy as np
 
@@ -76,7 +78,11 @@ class Localization:
 
 
 def localize_landmarks(
-    networks: list[Network], image: GrayImage, keypoints: FloatArray, crop_count: int = len(JITTERS)
+    networks: list[Network],
+    executor: Executor,
+    image: GrayImage,
+    keypoints: FloatArray,
+    crop_count: int = len(JITTERS),
 ) -> Localization:
     """Refine the rough `keypoints` in an upright, rectified `image`."""
     shape = keypoints
@@ -86,10 +92,7 @@ def localize_landmarks(
         shape = _predict_shape(networks[index % len(networks)], crop, matrix).shape
     matrices = [jitter @ fit_thorax_crop(shape) for jitter in JITTERS[:crop_count]]
     crops = sample_crops(image, matrices, THORAX_SIZE)
-    predictions = [
-        _predict_shape(networks[index % len(networks)], crop, matrix)
-        for index, (crop, matrix) in enumerate(zip(crops, matrices, strict=True))
-    ]
+    predictions = list(executor.map(_predict_shape, cycle(networks), crops, matrices))
     shapes = np.array([prediction.shape for prediction in predictions])
     merged = merge_shapes(shapes)
     merged[EDGES] = regularize_spacing(merged[EDGES])

@@ -13,11 +13,10 @@ WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
 
 
 class Network:
-    def __init__(self, path: Path, thread_count: int) -> None:
+    def __init__(self, path: Path) -> None:
         options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = thread_count
-        # Idle threads of one session would otherwise take the cores from the next one.
-        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+        # A crop is too small to split across threads, so callers run several crops at once.
+        options.intra_op_num_threads = 1
         self._session = onnxruntime.InferenceSession(path, options)
 
     def predict_crop(self, crop: GrayImage) -> list[Tensor]:

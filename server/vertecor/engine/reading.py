@@ -1,5 +1,6 @@
 """The pipeline from an image to a shape in the radiograph's own plane."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -35,13 +36,14 @@ class Reading:
 
 class RadiographReader:
     def __init__(self, weights_directory: Path, thread_count: int) -> None:
-        self.survey_network = Network(weights_directory / "survey.onnx", thread_count)
+        self.survey_network = Network(weights_directory / "survey.onnx")
         paths = sorted(weights_directory.glob("landmark-*.onnx"))
-        self.landmark_networks = [Network(path, thread_count) for path in paths]
+        self.landmark_networks = [Network(path) for path in paths]
+        self.executor = ThreadPoolExecutor(thread_count)
 
     def read_radiograph(self, image: GrayImage, framing: Framing | None = None) -> Reading:
         small, shrink_matrix = shrink_image(image, WORKING_LONG_SIDE / max(image.shape))
-        orientation = find_orientation(self.survey_network, small)
+        orientation = find_orientation(self.survey_network, self.executor, small)
         plane = orientation.transform_image(small)
         to_plane = orientation.build_matrix(small.shape) @ shrink_matrix
         keypoints = locate_thorax(self.survey_network, plane)
@@ -54,6 +56,6 @@ class RadiographReader:
             warped = cv2.warpPerspective(plane, homography, plane.shape[::-1])
             plane, to_plane = np.asarray(warped, np.uint8), homography @ to_plane
             keypoints = transform_points(homography, keypoints)
-        localization = localize_landmarks(self.landmark_networks, plane, keypoints)
+        localization = localize_landmarks(self.landmark_networks, self.executor, plane, keypoints)
         view_probability = classify_view(self.survey_network, plane, localization.shape)
         return Reading(localization, np.linalg.inv(to_plane), image.shape, view_probability, frame)

@@ -1,5 +1,7 @@
 """The first stage: orientation, rough position of the thorax, and view."""
 
+from concurrent.futures import Executor
+
 import numpy as np
 from scipy.special import log_softmax, softmax
 
@@ -30,19 +32,20 @@ LOCATION_FIELD = 19.0
 VIEW_FIELDS = (13.5, 15.5, 18.0, 21.0)
 
 
-def find_orientation(network: Network, image: GrayImage) -> Orientation:
+def find_orientation(network: Network, executor: Executor, image: GrayImage) -> Orientation:
     """Return the transform that puts the spine up, the head on the left and bone in white.
 
     All sixteen candidates are scored, so the choice does not depend on how `image` was stored.
     """
     thumbnail, _ = shrink_image(image, OVERSAMPLING * SURVEY_SIZE / max(image.shape))
-    pose_scores, polarity_scores = [], []
-    for orientation in ORIENTATIONS:
+
+    def score_orientation(orientation: Orientation) -> tuple[float, float]:
         candidate = orientation.transform_image(thumbnail)
         [crop] = sample_crops(candidate, [_fit_whole_image(candidate)], SURVEY_SIZE)
         _, _, pose_logits, inversion_logits = network.predict_crop(crop)
-        pose_scores.append(log_softmax(pose_logits)[0])
-        polarity_scores.append(log_softmax(inversion_logits)[0])
+        return log_softmax(pose_logits)[0], log_softmax(inversion_logits)[0]
+
+    pose_scores, polarity_scores = zip(*executor.map(score_orientation, ORIENTATIONS), strict=True)
     polarity_means = np.reshape(polarity_scores, (2, POSE_COUNT)).mean(axis=1, keepdims=True)
     scores = np.reshape(pose_scores, (2, POSE_COUNT)) + 3 * polarity_means
     return ORIENTATIONS[int(np.argmax(scores))]
