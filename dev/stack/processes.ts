@@ -41,6 +41,7 @@ async function stopProcess(child: ChildProcess): Promise<void> {
 export class ProcessGroup {
   private readonly children: ChildProcess[] = [];
   private readonly failure = new AbortController();
+  private isStopping = false;
 
   constructor(private readonly writeLine: (line: string) => void) {}
 
@@ -50,6 +51,10 @@ export class ProcessGroup {
   }
 
   startProcess(name: string, { file, args, env }: Command): void {
+    // After Ctrl-C the start-up sequence continues, and nothing would stop a later process.
+    if (this.isStopping) {
+      throw new Error(`Cannot start ${name}: the process group is stopping`);
+    }
     const child = spawn(file, args, {
       cwd: ROOT_DIRECTORY,
       env: { ...process.env, ...env },
@@ -84,6 +89,7 @@ export class ProcessGroup {
   }
 
   async stopProcesses(): Promise<void> {
+    this.isStopping = true;
     await Promise.all(this.children.map(stopProcess));
   }
 }
