@@ -29,6 +29,18 @@ interface ResultViewProps {
   study?: Measurement;
 }
 
+/** `studies` is newest first. It lacks an unsaved result, and a moved study until it is refetched. */
+function listEarlierStudies(
+  studies: Measurement[],
+  studyDate: CalendarDate,
+  studyId?: string,
+): Measurement[] {
+  const index = studies.findIndex(({ id }) => id === studyId);
+  return index === -1
+    ? studies.filter((study) => study.studyDate <= studyDate)
+    : studies.slice(index + 1);
+}
+
 /** A result, saved or not. It must be the first child of a scrollable `ScreenLayout`. */
 export function ResultView({ result, patientId, studyDate, study }: ResultViewProps): ReactElement {
   const { vhs, vlas, analysis, image } = result;
@@ -37,9 +49,7 @@ export function ResultView({ result, patientId, studyDate, study }: ResultViewPr
   const showToast = useShowToast();
   const { data: patient = null } = usePatient(patientId);
   const { data: studies = [] } = useMeasurements(patientId);
-  const earlierStudies = study
-    ? studies.slice(studies.findIndex(({ id }) => id === study.id) + 1)
-    : studies.filter((each) => each.studyDate <= studyDate);
+  const earlierStudies = listEarlierStudies(studies, studyDate, study?.id);
   const warning = getWarning(analysis);
 
   const copying = useMutation({

@@ -1,10 +1,10 @@
 import type { Measurement } from "../../measurements/domain/measurement";
-import { findPreviousScore } from "../../measurements/domain/result";
+import { findPreviousScore, hasReliableScore } from "../../measurements/domain/result";
 import type { ScoreKind } from "../../measurements/domain/scores";
 
 export interface TrendEntry {
   study: Measurement;
-  /** Each score minus the previous one that has no warning. Null when either is missing. */
+  /** Each score minus the previous one without a warning. Null when `study` has a warning. */
   changes: Record<ScoreKind, number | null>;
 }
 
@@ -12,9 +12,10 @@ export interface TrendEntry {
 export function buildTrend(studies: Measurement[]): TrendEntry[] {
   return studies.map((study, index) => {
     function computeChange(kind: ScoreKind): number | null {
-      const score = study[kind];
       const previousScore = findPreviousScore(studies.slice(index + 1), kind);
-      return score === null || previousScore === null ? null : score - previousScore;
+      return hasReliableScore(study, kind) && previousScore !== null
+        ? study[kind]! - previousScore
+        : null;
     }
     return { study, changes: { vhs: computeChange("vhs"), vlas: computeChange("vlas") } };
   });

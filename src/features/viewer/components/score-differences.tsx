@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { cornerRadius, palette, space } from "../../../theme/tokens";
+import { hasReliableScore } from "../../measurements/domain/result";
 import {
   formatScore,
   formatScoreChange,
@@ -19,8 +20,8 @@ export function ScoreDifferences({ earlier, later }: StudyPair): ReactElement {
       {SCORE_KINDS.map((kind) => {
         const { label } = SCORES[kind];
         const [from, to] = [earlier[kind], later[kind]];
-        const change =
-          from === null || to === null ? formatScore(null) : formatScoreChange(to - from);
+        const isComparable = hasReliableScore(earlier, kind) && hasReliableScore(later, kind);
+        const change = isComparable ? formatScoreChange(to! - from!) : formatScore(null);
         return (
           <View
             key={kind}
