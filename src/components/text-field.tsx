@@ -84,6 +84,11 @@ export function FormTextField<Input extends FieldValues, Output>({
   );
 }
 
+/** The return key calls `focusNextField` and leaves the keyboard open. */
+export function buildNextKeyProps(focusNextField: () => void): TextInputProps {
+  return { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: focusNextField };
+}
+
 const styles = StyleSheet.create({
   multiline: { minHeight: 96, paddingTop: 12, textAlignVertical: "top" },
 });

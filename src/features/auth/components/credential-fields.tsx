@@ -1,16 +1,14 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState, type ReactElement } from "react";
-import type { FieldValues } from "react-hook-form";
-import type { TextInputProps } from "react-native";
+import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
 import { IconButton } from "../../../components/icon-button";
-import { FormTextField, type FormTextFieldProps } from "../../../components/text-field";
+import {
+  buildNextKeyProps,
+  FormTextField,
+  type FormTextFieldProps,
+} from "../../../components/text-field";
 import { MIN_PASSWORD_LENGTH } from "../domain/auth-forms";
-
-/** The return key calls `focusNextField` and leaves the keyboard open. */
-export function buildNextKeyProps(focusNextField: () => void): TextInputProps {
-  return { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: focusNextField };
-}
 
 export function CodeField<Input extends FieldValues, Output>(
   props: FormTextFieldProps<Input, Output>,
@@ -65,5 +63,37 @@ export function PasswordField<Input extends FieldValues, Output>({
       }
       {...props}
     />
+  );
+}
+
+interface CredentialFieldsProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  isNewPassword?: boolean;
+  onSubmit: () => void;
+}
+
+export function CredentialFields<Input extends { email: string; password: string }, Output>({
+  form,
+  isNewPassword,
+  onSubmit,
+}: CredentialFieldsProps<Input, Output>): ReactElement {
+  // TypeScript cannot resolve `FieldPath` for a type parameter.
+  const [emailName, passwordName] = ["email", "password"] as [FieldPath<Input>, FieldPath<Input>];
+  return (
+    <>
+      <EmailField
+        control={form.control}
+        name={emailName}
+        label="Email"
+        {...buildNextKeyProps(() => form.setFocus(passwordName))}
+      />
+      <PasswordField
+        control={form.control}
+        name={passwordName}
+        label="Password"
+        isNew={isNewPassword}
+        onSubmitEditing={onSubmit}
+      />
+    </>
   );
 }

@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 import { Button } from "../../../components/button";
 import { ErrorNotice } from "../../../components/notice";
 import { ScreenLayout } from "../../../components/screen-layout";
-import { FormTextField } from "../../../components/text-field";
+import { buildNextKeyProps, FormTextField } from "../../../components/text-field";
 import { useFormSubmission } from "../../../core/use-form-submission";
 import type { AuthScreenProps } from "../../../navigation/routes";
-import { buildNextKeyProps, EmailField, PasswordField } from "../components/credential-fields";
+import { CredentialFields } from "../components/credential-fields";
 import { InviteOffer } from "../components/invite-offer";
 import { newAccountSchema } from "../domain/auth-forms";
 import { useAuthActions } from "../store/use-auth-actions";
@@ -39,19 +39,7 @@ export function CreateAccountScreen({
         autoCorrect={false}
         {...buildNextKeyProps(() => form.setFocus("email"))}
       />
-      <EmailField
-        control={form.control}
-        name="email"
-        label="Email"
-        {...buildNextKeyProps(() => form.setFocus("password"))}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        isNew
-        onSubmitEditing={submitForm}
-      />
+      <CredentialFields form={form} isNewPassword onSubmit={submitForm} />
       <ErrorNotice error={error} />
       <Button label="Create account" isBusy={isSubmitting} onPress={submitForm} />
       <Button

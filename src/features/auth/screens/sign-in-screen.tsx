@@ -8,7 +8,7 @@ import { ScreenLayout } from "../../../components/screen-layout";
 import { useFormSubmission } from "../../../core/use-form-submission";
 import type { AuthScreenProps } from "../../../navigation/routes";
 import { BrandCard } from "../components/brand-card";
-import { buildNextKeyProps, EmailField, PasswordField } from "../components/credential-fields";
+import { CredentialFields } from "../components/credential-fields";
 import { FormIntro } from "../components/form-intro";
 import { InviteOffer } from "../components/invite-offer";
 import { signInSchema } from "../domain/auth-forms";
@@ -46,18 +46,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<"SignIn">): 
           )}
         </>
       )}
-      <EmailField
-        control={form.control}
-        name="email"
-        label="Email"
-        {...buildNextKeyProps(() => form.setFocus("password"))}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        onSubmitEditing={submitForm}
-      />
+      <CredentialFields form={form} onSubmit={submitForm} />
       <ErrorNotice error={error} />
       <Button
         label={invite ? "Sign in and join" : "Sign in"}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/button";
-import { FormTextField } from "../../../components/text-field";
+import { buildNextKeyProps, FormTextField } from "../../../components/text-field";
 import { space } from "../../../theme/tokens";
 import { suggestBreeds } from "../../breeds/domain/breed-names";
 import type { PatientForm } from "../store/use-patient-form";
@@ -24,9 +24,7 @@ export function BreedField({ form }: { form: PatientForm }): ReactElement {
         isOptional
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("recordNo")}
+        {...buildNextKeyProps(() => form.setFocus("recordNo"))}
       />
       {suggestions.length > 0 && (
         <View style={styles.suggestions}>

@@ -5,7 +5,7 @@ import { AppText } from "../../../components/app-text";
 import { ChipGroup } from "../../../components/chip-group";
 import { FormDateField } from "../../../components/date-field";
 import { Notice } from "../../../components/notice";
-import { FormTextField } from "../../../components/text-field";
+import { buildNextKeyProps, FormTextField } from "../../../components/text-field";
 import { space } from "../../../theme/tokens";
 import { SEX_LABELS, SEXES } from "../domain/patient";
 import { useRecordNoOwner } from "../store/patient-queries";
@@ -33,9 +33,7 @@ export function PatientFields({ form, patientId }: PatientFieldsProps): ReactEle
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("breed")}
+        {...buildNextKeyProps(() => form.setFocus("breed"))}
       />
       <BreedField form={form} />
       <FormTextField
