@@ -1,40 +1,22 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
-import { useApi } from "../../../account/account-context";
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 import { readData } from "../../../core/api/api-client";
 import type { Schemas } from "../../../core/api/types";
 import type { Invite } from "../domain/invite";
+import { useListMutation, useListQuery, type ListResource } from "./list-queries";
 
-const INVITES_KEY = ["invites"];
+const INVITES: ListResource<Invite> = {
+  queryKey: ["invites"],
+  fetchItems: (routes, signal) => routes.GET("/invites", { signal }),
+};
 
-export function useInvites(): UseQueryResult<Invite[]> {
-  const { routes } = useApi();
-  return useQuery({
-    queryKey: INVITES_KEY,
-    queryFn: ({ signal }) => readData(routes.GET("/invites", { signal })),
-  });
+function upsertInvite(invites: Invite[], invite: Invite): Invite[] {
+  return invites.some(({ code }) => code === invite.code)
+    ? invites.map((other) => (other.code === invite.code ? invite : other))
+    : [invite, ...invites];
 }
 
-/** Reloads the list also after a failure, because the server may have applied the change. */
-function useInviteMutation<Variables>(
-  sendChange: (variables: Variables) => Promise<{ data?: Invite }>,
-): UseMutationResult<Invite, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => readData(sendChange(variables)),
-    onSuccess: (invite) =>
-      queryClient.setQueryData<Invite[]>(INVITES_KEY, (invites = []) =>
-        invites.some(({ code }) => code === invite.code)
-          ? invites.map((other) => (other.code === invite.code ? invite : other))
-          : [invite, ...invites],
-      ),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: INVITES_KEY }),
-  });
+export function useInvites(): UseQueryResult<Invite[]> {
+  return useListQuery(INVITES);
 }
 
 export function useCreateInvite(): UseMutationResult<
@@ -42,13 +24,18 @@ export function useCreateInvite(): UseMutationResult<
   Error,
   Schemas["CreateInviteRequest"]
 > {
-  const { routes } = useApi();
-  return useInviteMutation((body) => routes.POST("/invites", { body }));
+  return useListMutation(
+    INVITES,
+    (routes, body) => readData(routes.POST("/invites", { body })),
+    upsertInvite,
+  );
 }
 
 export function useRevokeInvite(): UseMutationResult<Invite, Error, string> {
-  const { routes } = useApi();
-  return useInviteMutation((code) =>
-    routes.POST("/invites/{code}/revoke", { params: { path: { code } } }),
+  return useListMutation(
+    INVITES,
+    (routes, code) =>
+      readData(routes.POST("/invites/{code}/revoke", { params: { path: { code } } })),
+    upsertInvite,
   );
 }
