@@ -1,8 +1,9 @@
 import createClient, { type Client } from "openapi-fetch";
 import * as z from "zod";
-import { ApiError, NetworkError, TimeoutError } from "../errors";
+import { ApiError, NetworkError } from "../errors";
 import type { FormRequest } from "../services/network";
 import type { Services } from "../services/services";
+import { runWithTimeout } from "../timeout";
 import type { paths } from "./schema.generated";
 import type { ErrorCode } from "./types";
 
@@ -43,7 +44,7 @@ function parseApiError(status: number, body: string): ApiError {
   }
 }
 
-/** The client keeps one token for life, so a late request can never run as the next user. */
+/** The client's token never changes, so a late request can never run as the next user. */
 export function createApiClient(
   services: Pick<Services, "apiUrl" | "fetch" | "fileTransfer">,
   authorization?: Authorization,
@@ -61,29 +62,14 @@ export function createApiClient(
     }
   }
 
-  async function fetchWithTimeout(request: Request): Promise<Response> {
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
-    const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-    request.signal.addEventListener("abort", abortRequest);
-    if (request.signal.aborted) {
-      abortRequest();
-    }
-    try {
-      return await services.fetch(request, { signal: controller.signal });
-    } catch (error) {
-      const message = `${request.method} ${request.url} failed: ${String(error)}`;
-      const hasTimedOut = controller.signal.aborted && !request.signal.aborted;
-      throw hasTimedOut ? new TimeoutError(message) : new NetworkError(message);
-    } finally {
-      clearTimeout(timer);
-      // In React Native `request.signal` is the caller's own signal, which outlives the request.
-      request.signal.removeEventListener("abort", abortRequest);
-    }
-  }
-
   async function sendRequest(request: Request): Promise<Response> {
-    const response = await fetchWithTimeout(request);
+    const response = await runWithTimeout(
+      { timeoutMs: REQUEST_TIMEOUT_MS, parentSignal: request.signal },
+      (signal) =>
+        services.fetch(request, { signal }).catch((error: unknown) => {
+          throw new NetworkError(`${request.method} ${request.url} failed: ${String(error)}`);
+        }),
+    );
     if (!response.ok) {
       checkStatus(response.status, await response.text());
     }

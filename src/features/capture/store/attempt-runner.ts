@@ -1,4 +1,4 @@
-import { TimeoutError } from "../../../core/errors";
+import { runWithTimeout } from "../../../core/timeout";
 import type { AnalysisClient } from "../data/analysis-client";
 import type { DraftRepository } from "../data/draft-repository";
 import type { Capture } from "../domain/capture";
@@ -9,28 +9,26 @@ export const ANALYSIS_TIMEOUT_MS = 30_000;
 
 interface Attempt {
   capture: Capture;
-  controller: AbortController;
+  signal: AbortSignal;
   emitEvent(event: AttemptEvent): void;
 }
 
 /** Runs one attempt to its "completed" or "failed" event. Never rejects. */
 export async function runAttempt(
-  { capture, controller, emitEvent }: Attempt,
+  { capture, signal: parentSignal, emitEvent }: Attempt,
   client: AnalysisClient,
   drafts: DraftRepository,
 ): Promise<void> {
-  let hasTimedOut = false;
-  const timer = setTimeout(() => {
-    hasTimedOut = true;
-    controller.abort();
-  }, ANALYSIS_TIMEOUT_MS);
-
   try {
-    const outcome = await client.fetchOutcome(capture, {
-      signal: controller.signal,
-      onProgress: (progress) => emitEvent({ type: "progressed", progress }),
-      onJobCreated: (jobId) => emitEvent({ type: "jobCreated", jobId }),
-    });
+    const outcome = await runWithTimeout(
+      { timeoutMs: ANALYSIS_TIMEOUT_MS, parentSignal },
+      (signal) =>
+        client.fetchOutcome(capture, {
+          signal,
+          onProgress: (progress) => emitEvent({ type: "progressed", progress }),
+          onJobCreated: (jobId) => emitEvent({ type: "jobCreated", jobId }),
+        }),
+    );
     // The server keeps its copy until the device's copy is stored.
     await drafts.updateDraft({ ...capture, phase: outcome });
     emitEvent({ type: "completed", outcome });
@@ -38,9 +36,6 @@ export async function runAttempt(
       void client.releaseJob(outcome.result.analysis.jobId);
     }
   } catch (error) {
-    const cause = hasTimedOut ? new TimeoutError(`No outcome in ${ANALYSIS_TIMEOUT_MS} ms`) : error;
-    emitEvent({ type: "failed", failure: classifyFailure(cause) });
-  } finally {
-    clearTimeout(timer);
+    emitEvent({ type: "failed", failure: classifyFailure(error) });
   }
 }

@@ -107,7 +107,7 @@ export function createCaptureStore(dependencies: CaptureDependencies): StoreApi<
       dispatchEvent(id, { type: "started", attemptId });
       void runExclusive(id, async () => {
         if (!controller.signal.aborted) {
-          await runAttempt({ capture, controller, emitEvent }, client, drafts);
+          await runAttempt({ capture, signal: controller.signal, emitEvent }, client, drafts);
           void refreshProfile();
         }
       });

@@ -3,8 +3,8 @@ import { getAccountKey } from "../../../account/account";
 import { useProfile, useSignedInSession } from "../../../account/account-context";
 import { REQUEST_TIMEOUT_MS } from "../../../core/api/api-client";
 import { getImageFileName } from "../../../core/database/image-files";
-import { TimeoutError } from "../../../core/errors";
 import { useServices } from "../../../core/services/services";
+import { runWithTimeout } from "../../../core/timeout";
 
 export interface ProblemReport {
   description: string;
@@ -20,12 +20,10 @@ export function useSendReport(): (report: ProblemReport) => Promise<void> {
   const { api, profile } = useSignedInSession();
 
   return async ({ description, context, imageId }) => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    try {
-      await api.sendForm("/bug-reports", {
+    await runWithTimeout({ timeoutMs: REQUEST_TIMEOUT_MS }, (signal) =>
+      api.sendForm("/bug-reports", {
         method: "POST",
-        signal: controller.signal,
+        signal,
         fields: {
           description,
           device: JSON.stringify(services.getDeviceDetails()),
@@ -38,12 +36,8 @@ export function useSendReport(): (report: ProblemReport) => Promise<void> {
                 fieldName: "image",
                 name: getImageFileName(getAccountKey(profile), imageId, "original"),
               },
-      });
-    } catch (error) {
-      throw controller.signal.aborted ? new TimeoutError("POST /bug-reports timed out") : error;
-    } finally {
-      clearTimeout(timer);
-    }
+      }),
+    );
   };
 }
 

@@ -1,6 +1,7 @@
 import { getImageFileName, type ImageVariant } from "../../../core/database/image-files";
 import { ApiError } from "../../../core/errors";
 import type { SqlStatement } from "../../../core/services/storage";
+import { runWithTimeout } from "../../../core/timeout";
 import { runLocked, throwIfAborted, type SyncRun } from "./sync-run";
 import { buildRefusalUpdate } from "./sync-summary";
 
@@ -20,27 +21,20 @@ export interface ImageDownload {
   variantIndex: number;
 }
 
-/** Resolves to false on 404: the study was deleted, which the record pipeline learns separately. */
+/** Resolves to false on 404: the study was deleted, and the record pipeline pulls the deletion. */
 async function runTransfer(
   run: SyncRun,
   transfer: (signal: AbortSignal) => Promise<unknown>,
 ): Promise<boolean> {
   throwIfAborted(run.signal);
-  const controller = new AbortController();
-  const abortTransfer = (): void => controller.abort();
-  const timer = setTimeout(abortTransfer, TRANSFER_TIMEOUT_MS);
-  run.signal.addEventListener("abort", abortTransfer);
   try {
-    await transfer(controller.signal);
+    await runWithTimeout({ timeoutMs: TRANSFER_TIMEOUT_MS, parentSignal: run.signal }, transfer);
     return true;
   } catch (error) {
     if (error instanceof ApiError && error.status === 404) {
       return false;
     }
     throw error;
-  } finally {
-    clearTimeout(timer);
-    run.signal.removeEventListener("abort", abortTransfer);
   }
 }
 
