@@ -5,12 +5,13 @@ import { ApiError } from "../../../core/errors";
 import type { Services } from "../../../core/services/services";
 import type { KeyValueStore } from "../../../core/services/storage";
 import { createStoredValue, type StoredValue } from "../../../core/stored-value";
+import { ROLES } from "../domain/roles";
 
 const profileSchema: z.ZodType<Profile> = z.object({
   userId: z.string(),
   email: z.string(),
   displayName: z.string(),
-  role: z.enum(["clinician", "admin"]),
+  role: z.enum(ROLES),
   clinic: z.object({ id: z.string(), name: z.string(), tier: z.enum(["free", "pro"]) }),
   usage: z.object({
     month: z.string(),

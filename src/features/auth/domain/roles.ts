@@ -2,6 +2,8 @@ import type { Profile } from "../../../core/api/types";
 
 export type Role = Profile["role"];
 
+export const ROLES = ["clinician", "admin"] as const satisfies Role[];
+
 export const ROLE_LABELS: Record<Role, string> = {
   clinician: "Clinician",
   admin: "Administrator",

@@ -1,4 +1,4 @@
-import type { ScoreKind } from "../../measurements/domain/scores";
+import { roundScore, type ScoreKind } from "../../measurements/domain/scores";
 import { findBreed } from "./breed-names";
 import {
   ALL_BREEDS_VALUES,
@@ -30,9 +30,8 @@ function computeRange(statistic: Statistic): ScoreRange {
   if (statistic.type !== "meanAndSd") {
     return { low: statistic.low, high: statistic.high };
   }
-  const roundToTenth = (value: number): number => Math.round(value * 10) / 10;
   const { mean, sd } = statistic;
-  return { low: roundToTenth(mean - 2 * sd), high: roundToTenth(mean + 2 * sd) };
+  return { low: roundScore(mean - 2 * sd), high: roundScore(mean + 2 * sd) };
 }
 
 /** Returns the band of `kind` for the breed that `breedText` names, or else the all-breeds band. */

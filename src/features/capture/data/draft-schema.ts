@@ -1,19 +1,11 @@
 import * as z from "zod";
+import type { Reason } from "../../../core/api/types";
+import { REASON_ADVICE } from "../../measurements/domain/reasons";
 import type { Capture, CaptureResult } from "../domain/capture";
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
 const polylineSchema = z.array(pointSchema);
-
-const reasonSchema = z.enum([
-  "wrong_view",
-  "spine_cut_off",
-  "glare",
-  "blur",
-  "steep_angle",
-  "low_confidence",
-  "out_of_range",
-  "anatomy_not_found",
-]);
+const reasonSchema = z.enum(Object.keys(REASON_ADVICE) as Reason[]);
 
 export const resultSchema: z.ZodType<CaptureResult> = z.object({
   vhs: z.number(),

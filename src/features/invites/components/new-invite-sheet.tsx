@@ -8,15 +8,12 @@ import { ChipGroup } from "../../../components/chip-group";
 import { ErrorNotice } from "../../../components/notice";
 import { useFormSubmission } from "../../../core/use-form-submission";
 import { EmailField } from "../../auth/components/credential-fields";
-import { ROLE_LABELS, type Role } from "../../auth/domain/roles";
+import { ROLE_LABELS, ROLES, type Role } from "../../auth/domain/roles";
 import { newInviteSchema } from "../domain/invite";
 import { useCreateInvite } from "../store/invite-queries";
 import { InviteCard } from "./invite-card";
 
-const ROLE_OPTIONS = newInviteSchema.shape.role.options.map((value) => ({
-  value,
-  label: ROLE_LABELS[value],
-}));
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   clinician: "Measures radiographs and keeps patient records.",

@@ -2,12 +2,12 @@ import * as z from "zod";
 import type { Schemas } from "../../../core/api/types";
 import { formatCalendarDate, toCalendarDate } from "../../../core/calendar-date";
 import { emailSchema } from "../../auth/domain/auth-forms";
-import { ROLE_PHRASES } from "../../auth/domain/roles";
+import { ROLE_PHRASES, ROLES } from "../../auth/domain/roles";
 
 export type Invite = Schemas["InviteSummary"];
 
 export const newInviteSchema = z.object({
-  role: z.enum(["clinician", "admin"]),
+  role: z.enum(ROLES),
   email: z
     .string()
     .transform((text) => text.trim() || null)

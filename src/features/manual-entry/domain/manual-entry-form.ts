@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { createDecimalSchema } from "../../../core/decimal";
-import { formatScore, SCORES, type ScoreKind } from "../../measurements/domain/scores";
+import { formatScore, roundScore, SCORES, type ScoreKind } from "../../measurements/domain/scores";
 import { noteSchema, studyDateSchema } from "../../measurements/domain/study-fields";
 
 /** Formats as "6.0 to 14.0". */
@@ -12,7 +12,7 @@ export function formatScoreRange(kind: ScoreKind): string {
 function createScoreSchema(kind: ScoreKind): z.ZodType<number | null, string> {
   const message = `Enter a ${SCORES[kind].label} from ${formatScoreRange(kind)}.`;
   return createDecimalSchema(SCORES[kind], message).transform((score) =>
-    score === null ? null : Math.round(score * 10) / 10,
+    score === null ? null : roundScore(score),
   );
 }
 

@@ -2,6 +2,9 @@ import { buildUpsert } from "../../../core/database/statements";
 import type { SqlDatabase, SqlStatement } from "../../../core/services/storage";
 import type { Measurement } from "../domain/measurement";
 
+/** The study order, on the alias `m`. */
+export const NEWEST_FIRST = "ORDER BY m.study_date DESC, m.created_at DESC, m.id DESC";
+
 interface MeasurementRow extends Omit<Measurement, "analysis" | "image"> {
   analysisJson: string | null;
   imageJson: string | null;
@@ -21,7 +24,7 @@ export async function selectMeasurements(
           'landmarks', json(landmarks_json), 'spineLengths', json(spine_lengths_json))
         FROM images WHERE measurement_id = m.id) AS imageJson
     FROM measurements m WHERE ${condition}
-    ORDER BY m.study_date DESC, m.created_at DESC, m.id DESC`,
+    ${NEWEST_FIRST}`,
     parameters,
   );
   return rows.map(({ analysisJson, imageJson, ...columns }) => ({

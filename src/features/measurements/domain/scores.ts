@@ -14,6 +14,10 @@ export const SCORES: Record<ScoreKind, ScoreDefinition> = {
   vlas: { label: "VLAS", fullName: "Vertebral Left Atrial Score", minimum: 1, maximum: 4 },
 };
 
+export function roundScore(score: number): number {
+  return Math.round(score * 10) / 10;
+}
+
 /** One decimal, or a dash for a missing score. */
 export function formatScore(score: number | null): string {
   return score === null ? "–" : score.toFixed(1);

@@ -5,6 +5,7 @@ import { buildDeletion } from "../../../core/database/statements";
 import { RecordDeletedError } from "../../../core/errors";
 import { normalizeText } from "../../../core/text";
 import { findBreed } from "../../breeds/domain/breed-names";
+import { NEWEST_FIRST } from "../../measurements/data/measurement-rows";
 import { hasWarning } from "../../measurements/domain/measurement";
 import type { Patient, PatientDetails, PatientSummary } from "../domain/patient";
 import { buildPatientUpsert, selectPatients } from "./patient-rows";
@@ -37,7 +38,6 @@ interface SummaryRow extends Omit<PatientSummary, "hasWarning"> {
 
 const WORD_CONDITION =
   "(instr(normalized_name, ?) OR instr(normalized_record_no, ?) OR instr(normalized_breed, ?))";
-const LATEST_FIRST = "ORDER BY m.study_date DESC, m.created_at DESC, m.id DESC LIMIT 1";
 
 export function createPatientRepository(store: RecordStore, userId: string): PatientRepository {
   const { database } = store;
@@ -75,7 +75,7 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
           latest.study_date AS lastStudyDate, latest.vhs, latest.vlas,
           latest.analysis_json AS analysisJson,
           (SELECT images.id FROM measurements m JOIN images ON images.measurement_id = m.id
-            WHERE m.patient_id = page.id ${LATEST_FIRST}) AS imageId
+            WHERE m.patient_id = page.id ${NEWEST_FIRST} LIMIT 1) AS imageId
         FROM (
           SELECT id, normalized_name FROM patients
           WHERE ${words.map(() => WORD_CONDITION).join(" AND ")} OR normalized_breed = ?
@@ -83,7 +83,7 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
         ) page
         JOIN patients p ON p.id = page.id
         LEFT JOIN measurements latest
-          ON latest.id = (SELECT m.id FROM measurements m WHERE m.patient_id = page.id ${LATEST_FIRST})
+          ON latest.id = (SELECT m.id FROM measurements m WHERE m.patient_id = page.id ${NEWEST_FIRST} LIMIT 1)
         ORDER BY page.normalized_name, page.id`,
         [
           ...words.flatMap((word) => [word, word, word]),
