@@ -5,7 +5,6 @@ import { cornerRadius, DISABLED_OPACITY, heights, palette } from "../theme/token
 
 const VARIANTS = {
   plain: { icon: palette.text, background: "transparent", pressed: palette.pressed },
-  primary: { icon: palette.onAction, background: palette.action, pressed: palette.actionPressed },
   onDark: { icon: palette.onDark, background: palette.darkRaised, pressed: palette.darkPressed },
 };
 
