@@ -27,11 +27,8 @@ test("This looks wrong sends the result and the ticked radiograph", async ({ pag
   await signIn(page, admin, [
     { name: "Biscuit", studies: [{ vhs: 10.4, studyDate: "2025-03-07" }] },
   ]);
-  await page.getByRole("button", { name: /Biscuit/ }).click();
-  await page
-    .getByRole("button", { name: /7 Mar 2025/ })
-    .last()
-    .click();
+  await tapButton(page, /^Biscuit/);
+  await tapButton(page, /^7 Mar 2025/);
 
   await tapButton(page, "This looks wrong");
   await getField(page, "What looks wrong?").fill("The apex is too low");

@@ -36,6 +36,12 @@ async function signInColleagues(first: Page, second: Page, patients: PatientOpti
   await signIn(second, await createMember(clinic));
 }
 
+async function signInWithSync(first: Page, second: Page, patients?: PatientOptions[]) {
+  await signInColleagues(first, second, patients);
+  await startSyncing(first);
+  await startSyncing(second);
+}
+
 async function fillNewPatient(page: Page, name: string) {
   await getButton(page, "New patient").first().click();
   await getField(page, "Name").fill(name);
@@ -105,9 +111,7 @@ test("acceptance 11: a patient added on one device appears on the other within a
   openDevice,
 }) => {
   const secondDevice = await openDevice();
-  await signInColleagues(page, secondDevice);
-  await startSyncing(page);
-  await startSyncing(secondDevice);
+  await signInWithSync(page, secondDevice);
   await fillNewPatient(page, "Biscuit");
 
   const startTime = performance.now();
@@ -166,9 +170,7 @@ test("sync: a change made offline survives a restart and is sent on reconnection
   openDevice,
 }) => {
   const secondDevice = await openDevice();
-  await signInColleagues(page, secondDevice);
-  await startSyncing(page);
-  await startSyncing(secondDevice);
+  await signInWithSync(page, secondDevice);
   await setAirplaneMode(page, true);
   await fillNewPatient(page, "Biscuit");
   await tapButton(page, "Save");
@@ -189,9 +191,7 @@ test("sync: turning it off keeps local copies, and a later deletion still reache
   openDevice,
 }) => {
   const secondDevice = await openDevice();
-  await signInColleagues(page, secondDevice, [{ name: "Alfie" }, { name: "Biscuit" }]);
-  await startSyncing(page);
-  await startSyncing(secondDevice);
+  await signInWithSync(page, secondDevice, [{ name: "Alfie" }, { name: "Biscuit" }]);
   await toggleSync(secondDevice, "off");
   await openPatients(secondDevice);
 

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from "uuid";
 import type { Profile } from "../src/core/api/types";
+import type { Capture } from "../src/features/capture/domain/capture";
 import type { NewMeasurement } from "../src/features/measurements/data/measurement-repository";
 import type { Analysis, StudyImage } from "../src/features/measurements/domain/measurement";
 import type { PatientDetails } from "../src/features/patients/domain/patient";
@@ -115,4 +116,15 @@ export function buildManualMeasurement(
     image: null,
     ...overrides,
   });
+}
+
+export function buildIdleCapture(): Capture {
+  return {
+    id: "capture",
+    createdAt: "2025-03-07T10:00:00.000Z",
+    framing: null,
+    details: { patientId: null, studyDate: "2025-03-07", note: null },
+    jobId: null,
+    phase: { name: "idle" },
+  };
 }

@@ -131,11 +131,8 @@ test("result report", async ({ page }) => {
   await openSettings(page);
   await captureText(page, admin.email, "settings-pro");
   await page.getByRole("tab", { name: "Patients" }).click();
-  await page.getByRole("button", { name: /Biscuit/ }).click();
-  await page
-    .getByRole("button", { name: /7 Mar 2025/ })
-    .last()
-    .click();
+  await tapButton(page, /^Biscuit/);
+  await tapButton(page, /^7 Mar 2025/);
   await tapButton(page, "This looks wrong");
   await captureText(page, "Include the radiograph", "report-result");
 });

@@ -1,17 +1,13 @@
-import { buildAutoMeasurement, buildPatientDetails } from "../../../../test/builders";
+import {
+  buildAutoMeasurement,
+  buildIdleCapture,
+  buildPatientDetails,
+} from "../../../../test/builders";
 import { createSignedInDevice } from "../../../../test/devices";
 import { getImageFileName } from "../../../core/database/image-files";
-import type { Capture } from "../domain/capture";
 import { createDraftRepository } from "./draft-repository";
 
-const CAPTURE: Capture = {
-  id: "capture",
-  createdAt: "2025-03-07T10:00:00.000Z",
-  framing: null,
-  details: { patientId: null, studyDate: "2025-03-07", note: null },
-  jobId: null,
-  phase: { name: "idle" },
-};
+const CAPTURE = buildIdleCapture();
 
 async function createStoredDraft() {
   const { services, account } = await createSignedInDevice();

@@ -1,14 +1,7 @@
-import type { Capture } from "./capture";
+import { buildIdleCapture } from "../../../../test/builders";
 import { reduceCapture, type CaptureEvent } from "./capture-reducer";
 
-const IDLE_CAPTURE: Capture = {
-  id: "capture",
-  createdAt: "2025-03-07T10:00:00.000Z",
-  framing: null,
-  details: { patientId: null, studyDate: "2025-03-07", note: null },
-  jobId: null,
-  phase: { name: "idle" },
-};
+const IDLE_CAPTURE = buildIdleCapture();
 const START: CaptureEvent = { type: "started", attemptId: 1 };
 const RESTART: CaptureEvent = { type: "started", attemptId: 2 };
 const CREATE_JOB: CaptureEvent = { type: "jobCreated", attemptId: 1, jobId: "job" };
