@@ -1,14 +1,14 @@
-"""One API process and one worker process, which reach PostgreSQL through a proxy."""
+"""One API process and one worker process, on a PostgreSQL server of their own."""
 
 import sys
 
 import pytest
 
-from tests.support.database import create_migrated_database
-from tests.support.database_proxy import DatabaseProxy
+from tests.support.database_server import run_database_server
 from tests.support.stack import open_stack
 from vertecor.clinics.models import Role
-from vertecor.settings import Settings
+from vertecor.schema_migrations import migrate_database
+from vertecor.settings import DatabaseSettings, Settings
 
 HIGH_RATE_LIMITS = {
     name.upper(): "1000000" for name in Settings.model_fields if name.startswith("rate_limit_")
@@ -16,25 +16,17 @@ HIGH_RATE_LIMITS = {
 
 
 @pytest.fixture(scope="package")
-def stack_database_url():
-    with create_migrated_database() as url:
-        yield url
+def database_server():
+    with run_database_server() as server:
+        migrate_database(DatabaseSettings(database_url=server.url, broker_url=None))
+        yield server
 
 
 @pytest.fixture(scope="package")
-def database_proxy(stack_database_url):
-    proxy = DatabaseProxy(stack_database_url)
-    proxy.start()
-    yield proxy
-    proxy.stop()
-
-
-@pytest.fixture(scope="package")
-def shared_stack(stack_database_url, database_proxy, smtp_server, tmp_path_factory):
+def shared_stack(database_server, smtp_server, tmp_path_factory):
     with open_stack(
-        stack_database_url,
+        database_server.url,
         tmp_path_factory.mktemp("stack"),
-        DATABASE_URL=database_proxy.url,
         SMTP_PORT=str(smtp_server.port),
         CLEANUP_INTERVAL_SECONDS="1",
         ANALYSIS_TIMEOUT_SECONDS="120",

@@ -52,15 +52,6 @@ def assert_failed_cleanly_and_retry_succeeds(stack, account, job_path, list_new_
     assert get_counters(stack.client, account) == (1, 0)
 
 
-@contextmanager
-def cause_outage(database_proxy):
-    database_proxy.stop()
-    try:
-        yield
-    finally:
-        database_proxy.start()
-
-
 def wait_for_new_log_line(stack, fragment, trigger=lambda: None):
     old_count = stack.read_log("worker").count(fragment)
     trigger()
@@ -135,12 +126,13 @@ def test_job_finishes_across_an_api_restart(stack, account, start_blocked_job, g
     assert get_counters(stack.client, account) == (1, 0)
 
 
-def test_database_outage_is_a_503_and_loses_no_saved_record(stack, account, database_proxy):
+@pytest.mark.parametrize("mode", ["fast", "immediate"], ids=["shutdown", "crash"])
+def test_database_outage_is_a_503_and_loses_no_saved_record(stack, account, database_server, mode):
     job_path = start_job(stack.client, account)
     wait_for_job(stack.client, account, job_path)
     stack.client.post(f"{job_path}/save", headers=account.headers)
 
-    with cause_outage(database_proxy):
+    with database_server.cause_outage(mode):
         responses = [
             stack.client.get("/health"),
             stack.client.get("/me", headers=account.headers),
@@ -153,11 +145,11 @@ def test_database_outage_is_a_503_and_loses_no_saved_record(stack, account, data
 
 
 def test_database_restarted_mid_job(
-    stack, account, database_proxy, start_blocked_job, gate_path, list_new_files
+    stack, account, database_server, start_blocked_job, gate_path, list_new_files
 ):
     job_path, _ = start_blocked_job()
 
-    with cause_outage(database_proxy):
+    with database_server.cause_outage():
         wait_for_new_log_line(stack, "Task analyze[", trigger=gate_path.unlink)
     pass_job_deadlines(stack, account)
 
@@ -201,14 +193,14 @@ def test_mail_is_sent_again_after_an_smtp_refusal(stack, account, mailbox):
     assert account.email not in stack.read_log("worker")
 
 
-def test_cleanup_resumes_after_a_broker_outage(stack, account, database_proxy):
+def test_cleanup_resumes_after_a_broker_outage(stack, account, database_server):
     def count_messages(max_id):
         with stack.resources.database.begin() as session:
             query = text("SELECT count(*) FROM kombu_message WHERE id <= :max_id")
             return session.scalar(query, {"max_id": max_id})
 
     measure_image(stack.client, account)
-    with cause_outage(database_proxy):
+    with database_server.cause_outage():
         wait_for_new_log_line(stack, "enqueue_failed")
     measure_image(stack.client, account)
     with stack.resources.database.begin() as session:
