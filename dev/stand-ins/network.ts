@@ -19,16 +19,16 @@ export const network: NetworkMonitor = {
 
 export const openSocket: OpenSocket = (url, handlers) => {
   const socket = new WebSocket(url);
-  const close = (): void => socket.close();
+  const closeSocket = (): void => socket.close();
   // The browser's offline emulation leaves WebSockets connected. Airplane mode does not.
-  window.addEventListener("offline", close);
-  socket.onopen = (): void => (navigator.onLine ? handlers.onOpen() : close());
+  window.addEventListener("offline", closeSocket);
+  socket.onopen = (): void => (navigator.onLine ? handlers.onOpen() : closeSocket());
   socket.onmessage = (event): void => handlers.onMessage(String(event.data));
   socket.onclose = (): void => {
-    window.removeEventListener("offline", close);
+    window.removeEventListener("offline", closeSocket);
     handlers.onClose();
   };
-  return { send: (text) => socket.send(text), close };
+  return { send: (text) => socket.send(text), close: closeSocket };
 };
 
 type HttpRequest = Pick<FormRequest, "url" | "headers" | "signal" | "onProgress"> & {
@@ -41,9 +41,10 @@ function sendRequest(
   body?: FormData,
 ): Promise<{ status: number; content: Blob }> {
   return new Promise((resolve, reject) => {
-    const fail = (): void => reject(new NetworkError(`${method} ${url} received no response`));
+    const rejectRequest = (): void =>
+      reject(new NetworkError(`${method} ${url} received no response`));
     if (signal.aborted) {
-      return fail();
+      return rejectRequest();
     }
     const request = new XMLHttpRequest();
     request.open(method, url);
@@ -51,8 +52,8 @@ function sendRequest(
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
     request.upload.onprogress = (event): void => onProgress?.(event.loaded / event.total);
     request.onload = (): void => resolve({ status: request.status, content: request.response });
-    request.onerror = fail;
-    request.onabort = fail;
+    request.onerror = rejectRequest;
+    request.onabort = rejectRequest;
     signal.addEventListener("abort", () => request.abort());
     request.send(body);
   });

@@ -47,7 +47,7 @@ export function FormScrollView({ onScroll, ...props }: ScrollViewProps): ReactEl
   );
 }
 
-/** While `isFocused`, the view of the returned ref scrolls into sight when the keyboard opens. */
+/** While `isFocused`, the view of the returned ref scrolls into view when the keyboard opens. */
 export function useRevealAboveKeyboard(isFocused: boolean): RefObject<View | null> {
   const viewRef = useRef<View>(null);
   const revealView = useContext(RevealViewContext);

@@ -7,7 +7,7 @@ import { palette, space } from "../theme/tokens";
 import { FormScrollView } from "./form-scroll-view";
 import { TopBar, type TopBarProps } from "./top-bar";
 
-/** The scroll offset at which a heading at the top of the content is out of sight. */
+/** The scroll offset at which a heading at the top of the content is no longer visible. */
 const TITLE_SWAP_OFFSET = 48;
 
 interface ScreenLayoutProps extends Omit<TopBarProps, "title"> {

@@ -22,7 +22,7 @@ interface ScrimModalProps {
 /** The dimmed backdrop of dialogs and sheets. It is open while mounted. */
 export function ScrimModal({ onClose, style, children }: ScrimModalProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  // `KeyboardAvoidingView` does not know of a keyboard that was open before it mounted.
+  // `KeyboardAvoidingView` does not detect a keyboard that was open before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal

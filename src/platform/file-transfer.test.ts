@@ -91,7 +91,7 @@ describe("downloadFile", () => {
     return fileTransfer.downloadFile({ url, headers, name: "a.jpg", signal: controller.signal });
   }
 
-  const waitForever = () => new Promise(() => {});
+  const createPendingPromise = () => new Promise(() => {});
 
   test("stores a 200 response, bypassing the HTTP cache", async () => {
     expect(await startDownload(async () => ({ statusCode: 200 }))).toEqual({ status: 200 });
@@ -118,13 +118,13 @@ describe("downloadFile", () => {
   });
 
   test("rejects when iOS suspends an interrupted download as resumable", async () => {
-    const download = startDownload(waitForever);
+    const download = startDownload(createPendingPromise);
     downloadFile.mock.calls[0][0].resumable();
     await expect(download).rejects.toThrow(NetworkError);
   });
 
   test("an abort stops the job and rejects without waiting for it", async () => {
-    const download = startDownload(waitForever);
+    const download = startDownload(createPendingPromise);
     controller.abort();
     await expect(download).rejects.toThrow(NetworkError);
     expect(stopDownload).toHaveBeenCalledWith(7);

@@ -17,7 +17,7 @@ async function deleteMatchingFiles(directory: string, namePattern: RegExp): Prom
   );
 }
 
-/** Deletes the copies of radiographs that the camera, the picker and the cropper leave behind. */
+/** Deletes the copies of radiographs that the camera, the picker and the cropper write. */
 export async function deleteTemporaryImages(): Promise<void> {
   const directories = [
     TEMPORARY_DIRECTORY,

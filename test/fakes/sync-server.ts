@@ -5,7 +5,7 @@ import { FakeSyncRecords } from "./sync-records";
 
 const NOT_FOUND = buildErrorResponse(404, "not_found", "This item no longer exists.");
 
-/** Runs around each request. It can delay it, answer in its place, or throw to drop the connection. */
+/** Wraps each request. It can delay it, replace the response, or throw to drop the connection. */
 export type Interceptor = (
   request: FakeRequest,
   serveRequest: () => FakeResponse,
@@ -13,7 +13,7 @@ export type Interceptor = (
 
 export type FakeSyncServer = ReturnType<typeof createFakeSyncServer>;
 
-/** The in-memory sync server of one clinic. `test/sync/contract.ts` holds it to the real one. */
+/** The in-memory sync server of one clinic. `test/sync/contract.ts` also runs on the real one. */
 export function createFakeSyncServer({ getTimeMs = Date.now, pageSize = 500 } = {}) {
   const sockets = new Set<SocketHandlers>();
   const originals = new Map<string, unknown>();

@@ -52,7 +52,7 @@ export async function createContractClient(target: ContractTarget) {
   const { cursor } = await readPage();
   const timestamps = { createdAt: getTimestamp(-60), updatedAt: getTimestamp(-60) };
 
-  const push = (changes: Partial<RecordSet>) =>
+  const pushChanges = (changes: Partial<RecordSet>) =>
     readData(routes.POST("/sync", { body: buildRecordSet(changes) }));
 
   const buildPatient = (fields: Partial<Patient> = {}): Patient => ({
@@ -73,13 +73,13 @@ export async function createContractClient(target: ContractTarget) {
 
   return {
     ...target,
-    push,
+    pushChanges,
     buildPatient,
-    pull: (since = cursor, limit?: number) => readPage(since, limit),
+    pullChanges: (since = cursor, limit?: number) => readPage(since, limit),
 
     /** Returns the error code of each refused change, and the status of each other one. */
     async pushForOutcomes(changes: Partial<RecordSet>) {
-      return (await push(changes)).results.map(({ status, error }) => error?.code ?? status);
+      return (await pushChanges(changes)).results.map(({ status, error }) => error?.code ?? status);
     },
 
     buildEntry: (patient: Patient, fields: Partial<MeasurementRecord> = {}) => ({
@@ -97,7 +97,7 @@ export async function createContractClient(target: ContractTarget) {
 
     async createPatient() {
       const patient = buildPatient();
-      await push({ patients: [patient] });
+      await pushChanges({ patients: [patient] });
       return patient;
     },
   };

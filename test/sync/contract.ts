@@ -16,10 +16,10 @@ interface TestRunner {
 }
 
 /** Returns two patients, and a manual entry that the server has under the first. */
-async function createFiledEntry(client: ContractClient) {
+async function createSyncedEntry(client: ContractClient) {
   const [source, destination] = [await client.createPatient(), await client.createPatient()];
   const entry = client.buildEntry(source);
-  await client.push({ measurements: [entry] });
+  await client.pushChanges({ measurements: [entry] });
   const movedEntry = { ...entry, patientId: destination.id, updatedAt: getTimestamp(-5) };
   return { source, destination, entry, movedEntry };
 }
@@ -27,10 +27,10 @@ async function createFiledEntry(client: ContractClient) {
 /** The sync API's behaviour. Jest runs it on the in-memory server, and Playwright on the real one. */
 export function defineSyncContract(
   { test, expect }: TestRunner,
-  connect: () => Promise<ContractTarget>,
+  createTarget: () => Promise<ContractTarget>,
 ) {
   function testContract(title: string, body: (client: ContractClient) => Promise<void>) {
-    test(title, async () => body(await createContractClient(await connect())));
+    test(title, async () => body(await createContractClient(await createTarget())));
   }
 
   testContract("returns pushed records unchanged, once", async (client) => {
@@ -41,21 +41,25 @@ export function defineSyncContract(
     });
     const study = client.buildStudy(patient, await client.createSavedJob());
     const changes = { patients: [patient], measurements: [study, client.buildEntry(patient)] };
-    await client.push(changes);
+    await client.pushChanges(changes);
 
-    const page = await client.pull();
+    const page = await client.pullChanges();
 
     expect(page).toMatchObject({ ...changes, deletions: [], hasMore: false });
-    expect(await client.pull(page.cursor)).toEqual({ ...page, patients: [], measurements: [] });
+    expect(await client.pullChanges(page.cursor)).toEqual({
+      ...page,
+      patients: [],
+      measurements: [],
+    });
   });
 
   testContract("sends a measurement's patient in the same page", async (client) => {
-    const { source, entry } = await createFiledEntry(client);
+    const { source, entry } = await createSyncedEntry(client);
     const editedSource = { ...source, name: "Edited", updatedAt: getTimestamp(-5) };
-    await client.push({ patients: [editedSource] });
+    await client.pushChanges({ patients: [editedSource] });
 
-    const firstPage = await client.pull(undefined, 1);
-    const secondPage = await client.pull(firstPage.cursor, 1);
+    const firstPage = await client.pullChanges(undefined, 1);
+    const secondPage = await client.pullChanges(firstPage.cursor, 1);
 
     expect(secondPage).toMatchObject({
       patients: [editedSource],
@@ -67,9 +71,9 @@ export function defineSyncContract(
   testContract("keeps the latest updatedAt and returns the winner", async (client) => {
     const patient = await client.createPatient();
     const later = { ...patient, name: "Later", updatedAt: getTimestamp(-5) };
-    await client.push({ patients: [later] });
+    await client.pushChanges({ patients: [later] });
 
-    const response = await client.push({
+    const response = await client.pushChanges({
       patients: [{ ...patient, name: "Earlier", updatedAt: getTimestamp(-10) }],
     });
 
@@ -85,27 +89,27 @@ export function defineSyncContract(
       ["Beta", "Alpha"],
     ]) {
       const patient = client.buildPatient();
-      await client.push({ patients: names.map((name) => ({ ...patient, name })) });
+      await client.pushChanges({ patients: names.map((name) => ({ ...patient, name })) });
     }
 
-    expect((await client.pull()).patients.map(({ name }) => name)).toEqual(["Beta", "Beta"]);
+    expect((await client.pullChanges()).patients.map(({ name }) => name)).toEqual(["Beta", "Beta"]);
   });
 
   testContract("clamps a future updatedAt", async (client) => {
     const patient = client.buildPatient({ updatedAt: getTimestamp(DAY_MINUTES) });
 
-    const { records } = await client.push({ patients: [patient] });
+    const { records } = await client.pushChanges({ patients: [patient] });
 
     expect(Date.parse(records.patients[0]!.updatedAt)).toBeLessThanOrEqual(Date.now());
   });
 
   testContract("keeps a later edit when a clamped change is repeated", async (client) => {
     const future = client.buildPatient({ updatedAt: getTimestamp(DAY_MINUTES) });
-    const clamped = (await client.push({ patients: [future] })).records.patients[0]!;
+    const clamped = (await client.pushChanges({ patients: [future] })).records.patients[0]!;
     const updatedAt = new Date(Date.parse(clamped.updatedAt) + 1).toISOString();
-    await client.push({ patients: [{ ...clamped, name: "Later edit", updatedAt }] });
+    await client.pushChanges({ patients: [{ ...clamped, name: "Later edit", updatedAt }] });
 
-    const response = await client.push({ patients: [future] });
+    const response = await client.pushChanges({ patients: [future] });
 
     expect(response).toMatchObject({
       results: [{ status: "applied" }],
@@ -146,22 +150,22 @@ export function defineSyncContract(
   });
 
   testContract("cascades a patient's deletion", async (client) => {
-    const { source, entry } = await createFiledEntry(client);
+    const { source, entry } = await createSyncedEntry(client);
 
-    await client.push({ deletions: [buildDeletionOf("patient", source)] });
+    await client.pushChanges({ deletions: [buildDeletionOf("patient", source)] });
 
-    expect(await client.pull()).toMatchObject({
+    expect(await client.pullChanges()).toMatchObject({
       measurements: [],
       deletions: [{ id: source.id }, { id: entry.id }],
     });
   });
 
   testContract("answers later changes to a deleted patient with deletions", async (client) => {
-    const { source, entry } = await createFiledEntry(client);
-    await client.push({ deletions: [buildDeletionOf("patient", source)] });
+    const { source, entry } = await createSyncedEntry(client);
+    await client.pushChanges({ deletions: [buildDeletionOf("patient", source)] });
     const updatedAt = getTimestamp(DAY_MINUTES);
 
-    const { results, records } = await client.push({
+    const { results, records } = await client.pushChanges({
       patients: [{ ...source, updatedAt }],
       measurements: [{ ...entry, updatedAt }, client.buildEntry(source)],
     });
@@ -172,7 +176,7 @@ export function defineSyncContract(
 
   testContract("keeps a deletion that arrives before its record", async (client) => {
     const patient = client.buildPatient();
-    await client.push({ deletions: [buildDeletionOf("patient", patient)] });
+    await client.pushChanges({ deletions: [buildDeletionOf("patient", patient)] });
 
     expect(await client.pushForOutcomes({ patients: [patient] })).toEqual(["target_deleted"]);
   });
@@ -180,18 +184,18 @@ export function defineSyncContract(
   testContract(
     "restores a study that was moved before its old patient's deletion",
     async (client) => {
-      const { source, movedEntry } = await createFiledEntry(client);
-      await client.push({ deletions: [buildDeletionOf("patient", source)] });
+      const { source, movedEntry } = await createSyncedEntry(client);
+      await client.pushChanges({ deletions: [buildDeletionOf("patient", source)] });
 
-      await client.push({ measurements: [movedEntry] });
+      await client.pushChanges({ measurements: [movedEntry] });
 
-      expect((await client.pull()).measurements).toEqual([movedEntry]);
+      expect((await client.pullChanges()).measurements).toEqual([movedEntry]);
     },
   );
 
   testContract("never restores a study that was deleted directly", async (client) => {
-    const { entry, movedEntry } = await createFiledEntry(client);
-    await client.push({ deletions: [buildDeletionOf("measurement", entry)] });
+    const { entry, movedEntry } = await createSyncedEntry(client);
+    await client.pushChanges({ deletions: [buildDeletionOf("measurement", entry)] });
 
     expect(await client.pushForOutcomes({ measurements: [movedEntry] })).toEqual([
       "target_deleted",
@@ -199,10 +203,12 @@ export function defineSyncContract(
   });
 
   testContract("keeps a study that is moved to a deleted patient", async (client) => {
-    const { source, destination, movedEntry } = await createFiledEntry(client);
-    await client.push({ deletions: [buildDeletionOf("patient", destination)] });
+    const { source, destination, movedEntry } = await createSyncedEntry(client);
+    await client.pushChanges({ deletions: [buildDeletionOf("patient", destination)] });
 
-    const response = await client.push({ measurements: [{ ...movedEntry, note: "Edited" }] });
+    const response = await client.pushChanges({
+      measurements: [{ ...movedEntry, note: "Edited" }],
+    });
 
     expect(response).toMatchObject({
       results: [{ status: "target_deleted" }],
@@ -211,8 +217,8 @@ export function defineSyncContract(
   });
 
   testContract("applies a device's cascade only under the expected patient", async (client) => {
-    const { source, destination, entry, movedEntry } = await createFiledEntry(client);
-    await client.push({ measurements: [movedEntry] });
+    const { source, destination, entry, movedEntry } = await createSyncedEntry(client);
+    await client.pushChanges({ measurements: [movedEntry] });
 
     const outcomes = await client.pushForOutcomes({
       deletions: [source, destination].map(({ id }) => buildDeletionOf("measurement", entry, id)),
@@ -225,19 +231,19 @@ export function defineSyncContract(
     const study = client.buildStudy(await client.createPatient(), await client.createSavedJob());
     const imageId = study.imageId!;
     expect(await client.uploadImage(imageId)).toBe(404);
-    await client.push({ measurements: [study] });
-    const { cursor } = await client.pull();
+    await client.pushChanges({ measurements: [study] });
+    const { cursor } = await client.pullChanges();
     expect(await client.downloadImage(imageId, "original")).toBe(404);
 
     expect(await client.uploadImage(imageId)).toBe(204);
-    expect((await client.pull(cursor)).measurements).toMatchObject([
+    expect((await client.pullChanges(cursor)).measurements).toMatchObject([
       { image: { remotePath: `/images/${imageId}` } },
     ]);
     for (const variant of IMAGE_VARIANTS) {
       expect(await client.downloadImage(imageId, variant)).toBe(200);
     }
 
-    await client.push({ deletions: [buildDeletionOf("measurement", study)] });
+    await client.pushChanges({ deletions: [buildDeletionOf("measurement", study)] });
     expect(await client.downloadImage(imageId, "original")).toBe(404);
   });
 }

@@ -149,13 +149,13 @@ export async function createSimulation() {
 
   async function runSync({ device, isSyncEnabled }: SimulatedDevice) {
     try {
-      await (isSyncEnabled ? device.sync() : device.pushDeletions());
+      await (isSyncEnabled ? device.syncAll() : device.pushDeletions());
     } catch (error) {
       if (!(error instanceof NetworkError)) {
         throw error;
       }
     } finally {
-      device.intercept();
+      device.setInterceptor();
     }
   }
 
@@ -171,14 +171,14 @@ export async function createSimulation() {
       case "toggleNetwork":
         return device.services.network.setOnline(!device.services.network.isOnline());
       case "loseResponse":
-        device.intercept((request, serveRequest) =>
+        device.setInterceptor((request, serveRequest) =>
           requestIndex++ === action.requestIndex
             ? dropResponse(request, serveRequest)
             : serveRequest(),
         );
         return runSync(simulated);
       case "editDuringSync":
-        device.intercept(async (_, serveRequest) => {
+        device.setInterceptor(async (_, serveRequest) => {
           const response = serveRequest();
           if (requestIndex++ === action.requestIndex) {
             await applyEdit(simulated, action.edit);
@@ -194,7 +194,7 @@ export async function createSimulation() {
           }
         });
         simulated.remainingWriteCount = Infinity;
-        return device.restart();
+        return device.restartApp();
       default:
         return applyEdit(simulated, action);
     }

@@ -14,14 +14,14 @@ import type { FakeSyncServer, Interceptor } from "../fakes/sync-server";
 
 export type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;
 
-/** A device without the scheduler: it syncs only when the test says so. */
+/** A device without the scheduler: it syncs only when the test calls it. */
 export async function createSyncDevice(
   server: FakeSyncServer,
   getCurrentTime?: () => Date,
   services = createFakeServices(),
 ) {
   const profile = buildProfile({ tier: "pro" });
-  const open = () => openAccount(services, profile, getCurrentTime);
+  const openDeviceAccount = () => openAccount(services, profile, getCurrentTime);
   server.addRoutes(services.http);
 
   const createRun = (signal = new AbortController().signal): SyncRun => ({
@@ -35,17 +35,17 @@ export async function createSyncDevice(
   const device = {
     services,
     profile,
-    account: await open(),
+    account: await openDeviceAccount(),
 
-    async restart() {
-      device.account = await open();
+    async restartApp() {
+      device.account = await openDeviceAccount();
     },
-    intercept: (interceptor?: Interceptor) => server.addRoutes(services.http, interceptor),
+    setInterceptor: (interceptor?: Interceptor) => server.addRoutes(services.http, interceptor),
 
     syncRecords: (signal?: AbortSignal) => syncRecords(createRun(signal)),
     syncImages: () => syncImages(createRun()),
     pushDeletions: () => pushDeletions(createRun()),
-    async sync() {
+    async syncAll() {
       await device.syncRecords();
       await device.syncImages();
     },
@@ -68,7 +68,7 @@ export async function createSyncDevice(
 
 export async function syncInOrder(...devices: SyncDevice[]) {
   for (const device of devices) {
-    await device.sync();
+    await device.syncAll();
   }
 }
 

@@ -20,7 +20,7 @@ export const JSON_LIST = "(SELECT value FROM json_each(?))";
 
 /**
  * Deletes a record with its children, and leaves a tombstone if the server may have the record.
- * `isCascade` marks a measurement that goes with its patient: the server keeps it if another
+ * `isCascade` marks a measurement deleted with its patient: the server keeps it if another
  * device has moved it meanwhile.
  */
 export function buildDeletion(

@@ -29,17 +29,20 @@ export function useAuthActions(): AuthActions {
   const { routes } = createApiClient(useServices());
   const startSession = useSessionStore((state) => state.startSession);
 
-  async function enterApp(call: Promise<{ data?: Schemas["SessionResponse"] }>): Promise<void> {
+  async function startSessionFrom(
+    call: Promise<{ data?: Schemas["SessionResponse"] }>,
+  ): Promise<void> {
     const { token, profile } = await readData(call);
     await startSession(token, profile);
   }
 
-  const signIn: AuthActions["signIn"] = (body) => enterApp(routes.POST("/auth/login", { body }));
+  const signIn: AuthActions["signIn"] = (body) =>
+    startSessionFrom(routes.POST("/auth/login", { body }));
 
   return {
     signIn,
 
-    createAccount: (body) => enterApp(routes.POST("/auth/register", { body })),
+    createAccount: (body) => startSessionFrom(routes.POST("/auth/register", { body })),
 
     async validateInvite(credentials) {
       const offer = await readData(routes.POST("/join/validate", { body: credentials }));
@@ -52,7 +55,7 @@ export function useAuthActions(): AuthActions {
 
     async resetPassword(body, invite) {
       try {
-        await enterApp(routes.POST("/auth/password-reset/confirm", { body }));
+        await startSessionFrom(routes.POST("/auth/password-reset/confirm", { body }));
       } catch (error) {
         if (!invite || !isNoClinicError(error)) {
           throw error;

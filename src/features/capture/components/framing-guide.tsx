@@ -13,7 +13,7 @@ import {
   VERTEBRA_RECTANGLES,
 } from "./thorax-paths";
 
-/** The marks stand inside the view, so a radiograph that fills them keeps its edges in the photo. */
+/** The marks are inset, so a radiograph that fills them keeps its edges in the photo. */
 const MARGIN = 18;
 const VIEW_BOX = `${-MARGIN} ${-MARGIN} ${THORAX_WIDTH + 2 * MARGIN} ${THORAX_HEIGHT + 2 * MARGIN}`;
 const CORNERS_PATH =
@@ -33,7 +33,7 @@ function ThoraxOutline(): ReactElement {
   );
 }
 
-/** Lies over the live view. Each line has a dark casing, so it shows on a bright light box too. */
+/** Overlays the live view. Each line has a dark casing, so it shows on a bright light box too. */
 export function FramingGuide(): ReactElement {
   return (
     <View aria-hidden style={styles.guide}>

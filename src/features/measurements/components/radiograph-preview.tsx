@@ -19,7 +19,7 @@ interface RadiographPreviewProps {
   vlas: number | null;
 }
 
-/** Bleeds over the top and side padding of the `ScreenLayout` that it opens. */
+/** Its negative margins cancel the top and side padding of the parent `ScreenLayout`. */
 export function RadiographPreview({ image, analysis, vlas }: RadiographPreviewProps): ReactElement {
   const navigation = useMainNavigation();
   const gallery = useGalleryControls(image.id, "overlay");

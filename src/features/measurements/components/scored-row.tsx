@@ -4,22 +4,22 @@ import { AppText } from "../../../components/app-text";
 import { space } from "../../../theme/tokens";
 import { formatScore, SCORE_KINDS, SCORES, type ScoreKind } from "../domain/scores";
 
-/** At a font scale of 1. With less room for the text, the scores wrap below it. */
+/** At a font scale of 1. Below this width, the scores wrap under the text. */
 const MIN_TEXT_WIDTH = 100;
 
 interface ScoredRowProps {
-  picture: ReactNode;
+  thumbnail: ReactNode;
   /** Null omits the score columns. */
   scores: Record<ScoreKind, number | null> | null;
   children: ReactNode;
 }
 
-/** The layout of a list row: a picture, text, and VHS and VLAS in columns that align across rows. */
-export function ScoredRow({ picture, scores, children }: ScoredRowProps): ReactElement {
+/** The layout of a list row: a thumbnail, text, and VHS and VLAS in columns that align across rows. */
+export function ScoredRow({ thumbnail, scores, children }: ScoredRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {picture}
+      {thumbnail}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>{children}</View>
         {scores && (

@@ -14,7 +14,7 @@ import { StudyThumbnail } from "./study-thumbnail";
 export function StudySummary({ measurement }: { measurement: Measurement }): ReactElement {
   const { image, studyDate, source, analysis, note } = measurement;
   return (
-    <ScoredRow picture={<StudyThumbnail imageId={image?.id ?? null} />} scores={measurement}>
+    <ScoredRow thumbnail={<StudyThumbnail imageId={image?.id ?? null} />} scores={measurement}>
       <View style={styles.dateRow}>
         <AppText variant="bodyStrong">{formatCalendarDate(studyDate)}</AppText>
         {source === "manual" && <Tag label="manual" tone="info" />}

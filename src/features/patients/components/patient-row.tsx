@@ -36,7 +36,7 @@ export const PatientRow = memo(function PatientRow({
   return (
     <PressableCard label={label} onPress={() => onSelect(id)} style={styles.card}>
       <ScoredRow
-        picture={
+        thumbnail={
           imageId === null ? <PatientInitial name={name} /> : <StudyThumbnail imageId={imageId} />
         }
         scores={lastStudyDate === null ? null : patient}

@@ -53,7 +53,7 @@ export function createPatientRepository(store: RecordStore, userId: string): Pat
     return patient;
   }
 
-  /** The server may still hold these under another patient, out of reach of its own cascade. */
+  /** The server may still store these under another patient, so its cascade would omit them. */
   async function listQueuedMeasurements(patientId: string): Promise<RecordReference[]> {
     const rows = await database.queryRows<{ id: string }>(
       "SELECT id FROM measurements WHERE patient_id = ?",

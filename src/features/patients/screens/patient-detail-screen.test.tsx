@@ -82,7 +82,7 @@ test("opens a study from its row", async () => {
   expect(await screen.findByText(/not a diagnosis/)).toBeOnTheScreen();
 });
 
-test("says so when the patient was deleted after the list loaded", async () => {
+test("reports a patient that was deleted after the list loaded", async () => {
   const { services, account } = await createSignedInDevice();
   const patient = await account.patients.createPatient(buildPatientDetails());
   await renderApp(services);

@@ -33,7 +33,7 @@ test("turning sync on says who will see what, then uploads existing records", as
   await pressButton("Turn on sync");
 
   await screen.findByText("Up to date");
-  await colleague.sync();
+  await colleague.syncAll();
   expect(await colleague.listPatients()).toEqual([patient]);
 });
 
@@ -79,7 +79,7 @@ test("an edit lost to a deletion is shown until it is dismissed", async () => {
   await syncInOrder(device, colleague);
   await device.account.patients.updatePatient(patient.id, { weightKg: 9 });
   await colleague.account.patients.deletePatient(patient.id);
-  await colleague.sync();
+  await colleague.syncAll();
   await renderApp(device.services);
 
   await pressButton("Review");

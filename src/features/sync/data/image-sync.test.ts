@@ -30,7 +30,7 @@ function listImageRequests({ services }: SyncDevice) {
 test("uploads only each original, once", async () => {
   const { first } = await createClinicWithUploads();
 
-  await first.sync();
+  await first.syncAll();
 
   expect(listImageRequests(first)).toMatchObject(
     Array(2).fill({ method: "PUT", body: { image: "original" } }),
@@ -53,7 +53,7 @@ test("downloads every thumbnail before any larger file", async () => {
   ]);
 });
 
-test("tells the store's subscribers about downloaded files", async () => {
+test("notifies the store's subscribers about downloaded files", async () => {
   const { second } = await createClinicWithUploads();
   const fileCounts: number[] = [];
   second.account.records.subscribe(() => fileCounts.push(second.services.files.contents.size));
@@ -65,7 +65,7 @@ test("tells the store's subscribers about downloaded files", async () => {
 
 test("deletes a file that arrives after its patient's deletion", async () => {
   const { second, patient } = await createClinicWithUploads();
-  second.intercept(async (_, serveRequest) => {
+  second.setInterceptor(async (_, serveRequest) => {
     await second.account.patients.deletePatient(patient.id);
     return serveRequest();
   });
@@ -90,11 +90,11 @@ test("resumes downloads after the phone was full", async () => {
 test("keeps an image waiting, and still downloads, while the server's disk is full", async () => {
   const { second, patient } = await createClinicWithUploads();
   await second.createStudy(patient.id);
-  second.intercept(({ method }, serveRequest) =>
+  second.setInterceptor(({ method }, serveRequest) =>
     method === "PUT" ? buildErrorResponse(507, "storage_full", "No room.") : serveRequest(),
   );
 
-  await expect(second.sync()).rejects.toThrow("No room.");
+  await expect(second.syncAll()).rejects.toThrow("No room.");
 
   expect(await second.readSummary()).toMatchObject({ waitingCount: 1, refusals: [] });
   expect(await second.services.files.listFiles()).toHaveLength(9);
@@ -102,8 +102,8 @@ test("keeps an image waiting, and still downloads, while the server's disk is fu
 
 test("lists a refused image, and uploads the next one", async () => {
   const { first } = await createClinic();
-  first.intercept(() => {
-    first.intercept();
+  first.setInterceptor(() => {
+    first.setInterceptor();
     return buildErrorResponse(422, "image_truncated", "The file is damaged.");
   });
 
@@ -119,8 +119,8 @@ test("lists a refused image, and uploads the next one", async () => {
 
 test("uploads the next image after a server error on one", async () => {
   const { first } = await createClinic();
-  first.intercept(() => {
-    first.intercept();
+  first.setInterceptor(() => {
+    first.setInterceptor();
     return buildErrorResponse(500, "server_error", "Server error.");
   });
 
@@ -134,17 +134,17 @@ test("uploads a new image before a long download ends", async () => {
   for (let index = 0; index < DOWNLOADS_PER_ROUND / 2; index++) {
     await first.createStudy(patient.id);
   }
-  await first.sync();
-  second.intercept(async ({ path }, serveRequest) => {
+  await first.syncAll();
+  second.setInterceptor(async ({ path }, serveRequest) => {
     if (path.startsWith("/images/")) {
-      second.intercept();
+      second.setInterceptor();
       await second.createStudy(patient.id);
       await second.syncRecords();
     }
     return serveRequest();
   });
 
-  await second.sync();
+  await second.syncAll();
 
   const methods = listImageRequests(second).map(({ method }) => method);
   expect(methods.indexOf("PUT")).toBe(DOWNLOADS_PER_ROUND);

@@ -2,7 +2,7 @@ import type { Socket } from "../../../core/services/network";
 import type { Services } from "../../../core/services/services";
 import { getBackoffDelayMs } from "../domain/backoff";
 
-/** Calls `onSignal` whenever the server says to pull, and reconnects until `signal` aborts. */
+/** Calls `onSignal` for each pull notification, and reconnects until `signal` aborts. */
 export function listenForUpdates(
   { apiUrl, openSocket }: Pick<Services, "apiUrl" | "openSocket">,
   token: string,
@@ -14,7 +14,7 @@ export function listenForUpdates(
   let failureCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function connect(): void {
+  function connectSocket(): void {
     socket = openSocket(url, {
       // In a message, because proxies log URLs.
       onOpen: () => socket.send(token),
@@ -25,13 +25,13 @@ export function listenForUpdates(
       onClose() {
         if (!signal.aborted) {
           failureCount += 1;
-          reconnectTimer = setTimeout(connect, getBackoffDelayMs(failureCount));
+          reconnectTimer = setTimeout(connectSocket, getBackoffDelayMs(failureCount));
         }
       },
     });
   }
 
-  connect();
+  connectSocket();
   signal.addEventListener("abort", () => {
     clearTimeout(reconnectTimer);
     socket.close();

@@ -31,8 +31,8 @@ test("a change of a study's date, note and patient reaches the other device", as
 test("an edit made during its record's upload is sent by the next run", async () => {
   const { first, second, alfie } = await createClinic();
   await first.account.patients.updatePatient(alfie.id, { name: "First edit" });
-  first.intercept(async (_, serveRequest) => {
-    first.intercept();
+  first.setInterceptor(async (_, serveRequest) => {
+    first.setInterceptor();
     await first.account.patients.updatePatient(alfie.id, { name: "Second edit" });
     return serveRequest();
   });
@@ -42,14 +42,14 @@ test("an edit made during its record's upload is sent by the next run", async ()
   expect(await second.account.patients.getPatient(alfie.id)).toMatchObject({ name: "Second edit" });
 });
 
-test("an edit from a clock a day ahead does not outrank a later edit", async () => {
+test("an edit from a clock a day ahead does not override a later edit", async () => {
   const { first, second, alfie } = await createClinic(() => new Date(Date.now() + DAY_MS));
   await first.account.patients.updatePatient(alfie.id, { name: "Fast clock" });
-  first.intercept(dropResponse);
-  await expect(first.sync()).rejects.toThrow(NetworkError);
-  first.intercept();
+  first.setInterceptor(dropResponse);
+  await expect(first.syncAll()).rejects.toThrow(NetworkError);
+  first.setInterceptor();
 
-  await second.sync();
+  await second.syncAll();
   await second.account.patients.updatePatient(alfie.id, { name: "Later edit" });
   await syncInOrder(second, first);
 
@@ -59,13 +59,13 @@ test("an edit from a clock a day ahead does not outrank a later edit", async () 
 test("a page that fails to commit is pulled again", async () => {
   const { first, second } = await createClinic();
   await first.createPatient("Cleo");
-  await first.sync();
+  await first.syncAll();
   jest
     .spyOn(second.account.records.database, "executeBatch")
     .mockRejectedValueOnce(new Error("disk full"));
 
-  await expect(second.sync()).rejects.toThrow("disk full");
-  await second.sync();
+  await expect(second.syncAll()).rejects.toThrow("disk full");
+  await second.syncAll();
 
   expect(await second.listPatients()).toHaveLength(3);
 });
@@ -73,14 +73,14 @@ test("a page that fails to commit is pulled again", async () => {
 test("an interrupted download resumes after its last page", async () => {
   const { server } = await createClinic();
   const third = await createSyncDevice(server);
-  third.intercept((request, serveRequest) =>
+  third.setInterceptor((request, serveRequest) =>
     request.query.has("since") ? dropResponse(request, serveRequest) : serveRequest(),
   );
-  await expect(third.sync()).rejects.toThrow(NetworkError);
+  await expect(third.syncAll()).rejects.toThrow(NetworkError);
 
-  await third.restart();
-  third.intercept();
-  await third.sync();
+  await third.restartApp();
+  third.setInterceptor();
+  await third.syncAll();
 
   const pulls = third.services.http.requests.filter(({ path }) => path === "/sync");
   expect(pulls.filter(({ query }) => !query.has("since"))).toHaveLength(1);
@@ -91,7 +91,7 @@ test("a run aborted by sign-out leaves its change queued", async () => {
   const { first } = await createClinic();
   await first.createPatient("Cleo");
   const signOut = new AbortController();
-  first.intercept((_, serveRequest) => {
+  first.setInterceptor((_, serveRequest) => {
     signOut.abort();
     return serveRequest();
   });
@@ -125,10 +125,10 @@ describe("a refused change", () => {
   test("clears when the corrected record is accepted", async () => {
     const { first, alfie } = await createClinic();
     await first.account.patients.updatePatient(alfie.id, { name: " " });
-    await first.sync();
+    await first.syncAll();
 
     await first.account.patients.updatePatient(alfie.id, { name: "Alfie" });
-    await first.sync();
+    await first.syncAll();
 
     expect(await first.readSummary()).toMatchObject({ waitingCount: 0, refusals: [] });
   });
@@ -147,7 +147,7 @@ describe("a deletion", () => {
   });
 
   test.each(["move", "deletion"])(
-    "spares a study moved on another device when the %s syncs first",
+    "keeps a study moved on another device when the %s syncs first",
     async (firstToSync) => {
       const { first, second, alfie, bella, study } = await createClinic();
       await first.account.measurements.updateMeasurement(study.id, { patientId: bella.id });
@@ -193,7 +193,7 @@ describe("a deletion", () => {
     expect((await second.readSummary()).losses).toEqual([]);
   });
 
-  test("of a move's destination leaves the study where it was, and says so", async () => {
+  test("of a move's destination reverts the move and reports it", async () => {
     const { first, second, alfie, bella, study } = await createClinic();
     await first.account.measurements.updateMeasurement(study.id, { patientId: bella.id });
     await second.account.patients.deletePatient(bella.id);
@@ -211,14 +211,14 @@ describe("with sync off, a deletion", () => {
   test("is sent for a record whose upload was never acknowledged", async () => {
     const { first, second } = await createClinic();
     const cleo = await first.createPatient("Cleo");
-    first.intercept(dropResponse);
-    await expect(first.sync()).rejects.toThrow(NetworkError);
-    first.intercept();
+    first.setInterceptor(dropResponse);
+    await expect(first.syncAll()).rejects.toThrow(NetworkError);
+    first.setInterceptor();
 
     await first.account.patients.deletePatient(cleo.id);
     await first.pushDeletions();
 
-    await second.sync();
+    await second.syncAll();
     expect(await second.account.patients.getPatient(cleo.id)).toBeNull();
   });
 

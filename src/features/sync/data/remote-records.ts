@@ -63,7 +63,7 @@ async function buildMeasurementStatements(
 }
 
 /**
- * A deleted patient's row goes only after its last measurement. The server sends each
+ * A deleted patient's row is removed only after its last measurement. The server sends each
  * measurement's own deletion or move, possibly in a later page, and a local cascade would destroy
  * one that survives under another patient.
  */

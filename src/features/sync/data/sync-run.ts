@@ -4,7 +4,7 @@ import type { RecordReference } from "../../../core/database/change-queue";
 import type { FileStore } from "../../../core/services/storage";
 import type { Progress } from "../domain/sync-status";
 
-/** What one run of the record or image pipeline works with. */
+/** The context of one run of the record or image pipeline. */
 export interface SyncRun {
   account: Pick<Account, "accountKey" | "records">;
   api: ApiClient;

@@ -75,21 +75,21 @@ export function describeStatus(status: SyncStatus, isOnline: boolean): StatusLin
   const lastSynced =
     lastSyncedAt === null ? "Not synced yet" : `Last synced ${formatTimestamp(lastSyncedAt)}`;
   const waiting = `${formatCount(waitingCount, "change")} waiting`;
-  const facts = waitingCount > 0 ? [waiting, lastSynced] : [lastSynced];
+  const summaryLines = waitingCount > 0 ? [waiting, lastSynced] : [lastSynced];
 
   if (!isOnline) {
-    const details = ["Sync resumes when you are back online.", ...facts];
+    const details = ["Sync resumes when you are back online.", ...summaryLines];
     return { state: "offline", title: "Offline", details, fraction: null };
   }
   if (progress !== null) {
     return describeProgress(progress);
   }
   if (error !== null) {
-    const details = [getErrorMessage(error), ...facts];
+    const details = [getErrorMessage(error), ...summaryLines];
     return { state: "failed", title: "Sync did not finish", details, fraction: null };
   }
   if (lastSyncedAt === null) {
-    return { state: "syncing", title: "Starting sync", details: facts, fraction: null };
+    return { state: "syncing", title: "Starting sync", details: summaryLines, fraction: null };
   }
   return waitingCount > 0
     ? { state: "waiting", title: waiting, details: [lastSynced], fraction: null }

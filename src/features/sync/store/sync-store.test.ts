@@ -31,7 +31,7 @@ async function startSyncingDevice() {
 
   async function addRemotePatient() {
     await colleague.createPatient("Remote");
-    await colleague.sync();
+    await colleague.syncAll();
   }
   const getSocketCall = () =>
     services.openSocket.mock.lastCall as unknown as [string, SocketHandlers];
@@ -91,12 +91,12 @@ test("queues a change offline, and sends it on reconnection", async () => {
 
 test("retries after a server error", async () => {
   const { device, store } = await startSyncingDevice();
-  device.intercept(() => buildErrorResponse(503, "unavailable", "Unavailable."));
+  device.setInterceptor(() => buildErrorResponse(503, "unavailable", "Unavailable."));
   await device.createPatient("Alfie");
   await flushTasks();
   expect(store.getState().records.error).toMatchObject({ status: 503 });
 
-  device.intercept();
+  device.setInterceptor();
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(store.getState()).toMatchObject({ waitingCount: 0, records: { error: null } });
@@ -104,7 +104,7 @@ test("retries after a server error", async () => {
 
 test("syncs records while an image upload hangs", async () => {
   const { device, colleague } = await startSyncingDevice();
-  device.intercept(({ method }, serveRequest) =>
+  device.setInterceptor(({ method }, serveRequest) =>
     method === "PUT" ? new Promise(() => {}) : serveRequest(),
   );
   await device.createStudy((await device.createPatient("Alfie")).id);
@@ -113,7 +113,7 @@ test("syncs records while an image upload hangs", async () => {
   await device.createPatient("Bella");
   await flushTasks();
 
-  await colleague.sync();
+  await colleague.syncAll();
   expect(await colleague.listPatients()).toHaveLength(2);
 });
 
@@ -144,7 +144,7 @@ test("sends only deletions once sync is off", async () => {
 test("stops every request and timer on sign-out", async () => {
   const { device, stopSync } = await startSyncingDevice();
   const { requests } = device.services.http;
-  device.intercept((_, serveRequest) => {
+  device.setInterceptor((_, serveRequest) => {
     stopSync();
     return serveRequest();
   });

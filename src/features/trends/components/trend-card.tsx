@@ -10,7 +10,7 @@ import { SCORES, type ScoreKind } from "../../measurements/domain/scores";
 import { computeChanges, formatChanges, formatLatestScore } from "../domain/changes";
 import { TrendChart } from "./trend-chart";
 
-/** At a font scale of 1. With less room, the figures wrap. */
+/** At a font scale of 1. Below this width, the figures wrap. */
 const MIN_FIGURE_WIDTH = 76;
 
 interface TrendCardProps {

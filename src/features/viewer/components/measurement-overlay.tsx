@@ -8,7 +8,7 @@ import type { Placement } from "../domain/placement";
 import { getSpineAxis, getVertebraMarks } from "../domain/spine";
 
 const LABEL_SIZE = 12;
-/** The narrowest vertebra, in points, that has room for its own label. */
+/** The minimum length, in points, of a vertebra that gets its own label. */
 const LABEL_SPACING = 22;
 
 interface MeasurementOverlayProps {

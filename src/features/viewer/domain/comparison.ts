@@ -14,8 +14,8 @@ export function hasImage(study: Measurement): study is ImagedStudy {
 }
 
 /**
- * Returns the two of `studies`, newest first, that `chosenIds` names. The newest others fill in
- * for an id that is absent or deleted. Null when there are fewer than two studies.
+ * Returns the two of `studies`, newest first, that `chosenIds` names. The newest others replace
+ * an id that is absent or deleted. Null when there are fewer than two studies.
  */
 export function selectStudyPair(studies: ImagedStudy[], chosenIds: string[]): StudyPair | null {
   const chosen = studies.filter(({ id }) => chosenIds.includes(id));

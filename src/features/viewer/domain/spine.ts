@@ -3,7 +3,7 @@ import { addVectors, getLength, rotateVector, scaleVector, subtractVectors } fro
 
 const FIRST_VERTEBRA_NUMBER = 4;
 /** In vertebra lengths from the middle of the vertebral body. */
-const TICK_REACH = 0.3;
+const TICK_HALF_LENGTH = 0.3;
 const LABEL_OFFSET = 0.62;
 
 export interface SpineAxis {
@@ -55,7 +55,7 @@ export function getVertebraMarks(landmarks: Landmarks): VertebraMark[] {
     const offsetPoint = (point: Point, distance: number): Point =>
       addVectors(point, scaleVector(ventral, distance));
     return {
-      tick: [offsetPoint(edge, -TICK_REACH), offsetPoint(edge, TICK_REACH)],
+      tick: [offsetPoint(edge, -TICK_HALF_LENGTH), offsetPoint(edge, TICK_HALF_LENGTH)],
       label: nextEdge
         ? {
             text: `T${FIRST_VERTEBRA_NUMBER + index}`,

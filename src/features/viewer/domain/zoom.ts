@@ -32,10 +32,10 @@ export function panZoom(zoom: Zoom, change: Point, { viewport, content }: ZoomAr
 export function scaleZoom(zoom: Zoom, targetScale: number, focus: Point, area: ZoomArea): Zoom {
   "worklet";
   const scale = Math.min(Math.max(targetScale, 1), MAX_ZOOM_SCALE);
-  const growth = scale / zoom.scale - 1;
+  const relativeScaleChange = scale / zoom.scale - 1;
   const change = {
-    x: -growth * (focus.x - area.viewport.width / 2 - zoom.x),
-    y: -growth * (focus.y - area.viewport.height / 2 - zoom.y),
+    x: -relativeScaleChange * (focus.x - area.viewport.width / 2 - zoom.x),
+    y: -relativeScaleChange * (focus.y - area.viewport.height / 2 - zoom.y),
   };
   return panZoom({ ...zoom, scale }, change, area);
 }
