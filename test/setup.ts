@@ -1,4 +1,5 @@
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 
 jest.mock(
   "react-native-safe-area-context",
@@ -7,8 +8,6 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// The app's queries, lists and sync update from real timers, and the tests wait for conditions.
-// React's warning about an update outside `act` would depend on timing only.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+// The automatic cleanup yields to the event loop before it unmounts. A query, list or tab timer
+// that is due then updates its component outside `act`.
+afterEach(cleanupAsync);
