@@ -32,12 +32,13 @@ function compileWorklets(): Plugin {
   };
 }
 
-/** Runs after the alias, and applies to the app's own imports only. */
+/** For the large-text screenshots. It runs after the alias, on the app's own imports only. */
 function addFontScaling(): Plugin {
   const sourcePrefix = path.join(ROOT_DIRECTORY, "src/");
   const standInPath = path.join(import.meta.dirname, "stand-ins/font-scale.tsx");
   return {
     name: "add-font-scaling",
+    apply: "build",
     enforce: "pre",
     resolveId: {
       filter: { id: /^react-native-web$/ },

@@ -1,5 +1,5 @@
 /**
- * react-native-web with the phone's text size setting, which it lacks. `vite.config.mts` resolves
+ * react-native-web with the phone's text size setting, which it lacks. The preview build resolves
  * the app's imports of `react-native` to this module.
  */
 import type { ReactElement } from "react";
