@@ -32,27 +32,12 @@ function compileWorklets(): Plugin {
   };
 }
 
-/** For the large-text screenshots. It runs after the alias, on the app's own imports only. */
-function addFontScaling(): Plugin {
-  const sourcePrefix = path.join(ROOT_DIRECTORY, "src/");
-  const standInPath = path.join(import.meta.dirname, "stand-ins/font-scale.tsx");
-  return {
-    name: "add-font-scaling",
-    apply: "build",
-    enforce: "pre",
-    resolveId: {
-      filter: { id: /^react-native-web$/ },
-      handler: (_id, importer) => (importer?.startsWith(sourcePrefix) ? standInPath : null),
-    },
-  };
-}
-
 export default defineConfig(({ mode }) => ({
   root: path.join(import.meta.dirname, "preview"),
   publicDir: path.join(import.meta.dirname, "samples"),
   cacheDir: path.join(ROOT_DIRECTORY, "node_modules/.vite"),
   clearScreen: false,
-  plugins: [compileWorklets(), addFontScaling()],
+  plugins: [compileWorklets()],
   define: { __DEV__: String(mode === "development"), global: "globalThis" },
   oxc: { jsx: { runtime: "automatic" } },
   resolve: { alias: { "react-native": "react-native-web" }, extensions: EXTENSIONS },

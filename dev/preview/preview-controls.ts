@@ -2,10 +2,10 @@ import type { Profile } from "../../src/core/api/types";
 import type { Services } from "../../src/core/services/services";
 import { createSessionStore } from "../../src/features/auth/store/session-store";
 import { getDeviceState, updateDeviceState } from "../stand-ins/device-state";
-import { setFontScale } from "../stand-ins/font-scale";
 import { setPermission } from "../stand-ins/permissions";
 import { listGalleryImages } from "../stand-ins/photo-library";
 import { seedRecords, type PatientSeed } from "./record-seeding";
+import { setFontScale } from "./text-scale";
 
 /** What the Playwright harness calls through `window.preview`. */
 export interface PreviewControls {
