@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import type { Schemas } from "../../src/core/api/types";
 import type { ImageVariant } from "../../src/core/database/image-files";
+import type { StudyImage } from "../../src/features/measurements/domain/measurement";
 import { createClinic } from "./clinics";
 import { callApi, sendRequest } from "./server";
 
@@ -45,6 +46,16 @@ async function runAnalysis(file: string): Promise<SampleAnalysis> {
     thumbnail: await downloadImage(result.thumbnailUrl!, token),
   };
   return { result, imageUris };
+}
+
+export function buildSampleImage(result: SampleAnalysis["result"]): StudyImage {
+  return {
+    id: randomUUID(),
+    width: result.imageWidth!,
+    height: result.imageHeight!,
+    landmarks: result.landmarks!,
+    spineLengths: result.spineLengths!,
+  };
 }
 
 /** Returns the engine's result for the JPEG `file`, measured once per worker. */

@@ -7,7 +7,7 @@ import { buildManualMeasurement, buildPatientDetails } from "../../test/builders
 import { fetchProfile, type TestAccount } from "./clinics";
 import { restartApp } from "./device";
 import { SMALL_HEART_SAMPLE } from "./images";
-import { analyzeSample } from "./sample-analysis";
+import { analyzeSample, buildSampleImage } from "./sample-analysis";
 
 /** An automatic study takes whatever is not given from the engine's result for `file`. */
 export interface StudyOptions extends Partial<
@@ -48,13 +48,7 @@ async function buildStudySeed(options: StudyOptions): Promise<StudySeed> {
         shortAxisVertebrae: result.shortAxisVertebrae! * axisScale,
         ...analysis,
       },
-      image: {
-        id: randomUUID(),
-        width: result.imageWidth!,
-        height: result.imageHeight!,
-        landmarks: result.landmarks!,
-        spineLengths: result.spineLengths!,
-      },
+      image: buildSampleImage(result),
     },
   };
 }
