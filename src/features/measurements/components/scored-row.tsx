@@ -6,6 +6,7 @@ import { formatScore, SCORE_KINDS, SCORES, type ScoreKind } from "../domain/scor
 
 /** At a font scale of 1. Below this width, the scores wrap under the text. */
 const MIN_TEXT_WIDTH = 100;
+const MIN_SCORE_WIDTH = 36;
 
 interface ScoredRowProps {
   thumbnail: ReactNode;
@@ -25,7 +26,7 @@ export function ScoredRow({ thumbnail, scores, children }: ScoredRowProps): Reac
         {scores && (
           <View style={styles.scores}>
             {SCORE_KINDS.map((kind) => (
-              <View key={kind} style={styles.score}>
+              <View key={kind} style={[styles.score, { minWidth: MIN_SCORE_WIDTH * fontScale }]}>
                 <AppText variant="caption" color="mutedText">
                   {SCORES[kind].label}
                 </AppText>
@@ -50,6 +51,6 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  scores: { flexDirection: "row", gap: space.lg },
-  score: { minWidth: 32, alignItems: "flex-end" },
+  scores: { flexDirection: "row", gap: space.sm },
+  score: { alignItems: "center" },
 });
