@@ -94,6 +94,15 @@ test("acceptance 5: offline, a photo is kept for retry and uses no preview", asy
   await expect(getHeading(page, "Result")).toBeVisible();
 });
 
+test("a square photo with the radiograph's edges in view has no warning", async ({ page }) => {
+  await startCapture(page);
+
+  await getButton(page, "Take photo").click();
+  await confirmCrop(page);
+
+  await expect(page.getByText(/^Confidence: (High|Medium)/)).toBeVisible();
+});
+
 test("a real test radiograph scores within 0.5 of its label", async ({ page }) => {
   const label = findLabelledTestImage(requireRadiographDirectory());
   await startCapture(page);

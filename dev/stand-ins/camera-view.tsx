@@ -5,10 +5,21 @@ import { getDeviceState } from "./device-state";
 
 /** Vite serves `dev/samples` at the root of the preview. */
 const SAMPLE_URL = "/small-heart.jpg";
+/** The engine warns about a camera photo that shows no edge of the radiograph. */
+const BEZEL_PIXELS = 70;
+const BEZEL_COLOR = "#333";
 
-async function copyImage(image: HTMLImageElement): Promise<SourceImage> {
+async function photographImage(image: HTMLImageElement): Promise<SourceImage> {
   await image.decode();
-  return encodeJpeg(image, { width: image.naturalWidth, height: image.naturalHeight });
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width: image.naturalWidth + 2 * BEZEL_PIXELS,
+    height: image.naturalHeight + 2 * BEZEL_PIXELS,
+  });
+  const context = canvas.getContext("2d")!;
+  context.fillStyle = BEZEL_COLOR;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.drawImage(image, BEZEL_PIXELS, BEZEL_PIXELS);
+  return encodeJpeg(canvas, canvas);
 }
 
 /** A camera that points at a synthetic radiograph in a dark room. */
@@ -16,7 +27,7 @@ export function CameraView({ ref, isActive, onUnavailable }: CameraViewProps): R
   const imageRef = useRef<HTMLImageElement>(null);
   const { hasCamera } = getDeviceState();
 
-  useImperativeHandle(ref, () => ({ takePhoto: () => copyImage(imageRef.current!) }));
+  useImperativeHandle(ref, () => ({ takePhoto: () => photographImage(imageRef.current!) }));
   useEffect(() => {
     if (!hasCamera) {
       onUnavailable();

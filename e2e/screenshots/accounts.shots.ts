@@ -73,6 +73,7 @@ test("settings", async ({ page }) => {
   await tapButton(page, "Back");
   await tapButton(page, "About the model");
   await captureText(page, "What it measures", "about-model");
+  await captureText(page, /^Its accuracy on your own/, "about-model-accuracy");
   await captureText(page, /COVID-19/, "about-model-end");
   await tapButton(page, "Back");
   await tapButton(page, "Report a problem");

@@ -9,6 +9,7 @@ from vertecor.engine.geometry import (
     FloatArray,
     build_similarity,
     get_center,
+    get_perpendicular,
     normalize_vectors,
     transform_points,
 )
@@ -63,16 +64,16 @@ def estimate_camera(shape: tuple[int, ...], framing: Framing | None) -> Camera:
     return Camera(focal_length, (source / 2 - origin) * scale - 0.5)
 
 
-def infer_vanishing_point(
-    line: FloatArray, other_point: FloatArray, camera: Camera
-) -> FloatArray | None:
+def infer_vanishing_point(line: FloatArray, other_point: FloatArray, camera: Camera) -> FloatArray:
     """Return the vanishing point on `line` whose direction is perpendicular to `other_point`.
 
-    Return None where nearly every point of `line` would qualify.
+    Where nearly every point of `line` would qualify, return the untilted one, at infinity.
     """
     other_axis = normalize_vectors(np.linalg.solve(camera.intrinsics, other_point))
     axis = np.cross(normalize_vectors(line @ camera.intrinsics), other_axis)
-    return camera.intrinsics @ axis if np.linalg.norm(axis) > MIN_INFERENCE_SINE else None
+    if np.linalg.norm(axis) < MIN_INFERENCE_SINE:
+        return np.append(get_perpendicular(line[:2]), 0)
+    return camera.intrinsics @ axis
 
 
 def estimate_plane_pose(vanishing_points: FloatArray, camera: Camera) -> PlanePose:

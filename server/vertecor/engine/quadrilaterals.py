@@ -25,10 +25,10 @@ NESTED_SUPPORT_RATIO = 1.25
 # Fractions of a side's visible length that must have been detected.
 MIN_SIDE_COVERAGE = 0.25
 MIN_MEAN_COVERAGE = 0.6
-MIN_THREE_SIDED_COVERAGE = 0.7
+MIN_THREE_SIDED_COVERAGE = 0.6
 MIN_SUPPORT_RATIO = 0.3
 MAX_THREE_SIDED_TILT_DEGREES = 25.0
-MIN_CONVERGENCE_DEGREES = 2.0
+MIN_CONVERGENCE_SINE = np.sin(np.radians(2))
 
 
 @dataclass(frozen=True)
@@ -53,9 +53,7 @@ class Quadrilateral:
 
     @property
     def score(self) -> float:
-        # Three sides always fit a rectangle, so their zero misfit is no evidence.
-        misfit = self.pose.misfit if self.is_closed else MAX_MISFIT
-        return float(self.axis_supports.sum()) * (1 - 0.02 * misfit)
+        return float(self.axis_supports.sum()) * (1 - 0.02 * self.pose.misfit)
 
     @property
     def is_nested(self) -> bool:
@@ -76,27 +74,37 @@ class Quadrilateral:
         is_complete = is_balanced and self.coverage[is_detected].min() >= MIN_THREE_SIDED_COVERAGE
         if not is_complete or self.pose.tilt_degrees > MAX_THREE_SIDED_TILT_DEGREES:
             return False
-        return self.is_flat or self.is_nested or self._has_converging_sides()
+        missing_side = int(np.argmin(self.coverage))
+        return self.is_flat or self.is_nested or self.has_converging_sides(1 - missing_side % 2)
 
-    def _has_converging_sides(self) -> bool:
-        """Whether the two detected sides that lie opposite each other are not parallel."""
-        missing = int(np.argmin(self.coverage))
+    def has_converging_sides(self, axis: int) -> bool:
+        """Whether the horizontal (`axis` 0) or vertical (1) sides are detected and not parallel."""
         directions = normalize_vectors(np.roll(self.corners, -1, axis=0) - self.corners)
-        sine = directions[missing - 1] @ get_perpendicular(directions[missing - 3])
-        return bool(abs(sine) > np.sin(np.radians(MIN_CONVERGENCE_DEGREES)))
+        sine = directions[axis] @ get_perpendicular(directions[axis + 2])
+        return bool(self.coverage[axis::2].all() and abs(sine) > MIN_CONVERGENCE_SINE)
 
 
 def find_best_quadrilateral(
     lines: list[FrameLine], center: FloatArray, shape: tuple[int, ...], camera: Camera
 ) -> Quadrilateral | None:
-    """Return the best supported quadrilateral around `center`, in an image of `shape`."""
-    candidates = (
-        _build_quadrilateral(sides, lines, shape, camera)
-        for sides in product(*_group_by_side(lines, center, shape))
-        if sum(side.support > 0 for side in sides) >= 3
-    )
-    plausible = [candidate for candidate in candidates if candidate and candidate.is_plausible]
-    return max(plausible, key=lambda candidate: candidate.score, default=None)
+    """Return the best supported quadrilateral around `center`, preferring four detected sides."""
+    combinations = list(product(*_group_by_side(lines, center, shape)))
+    for side_count in (4, 3):
+        candidates = (
+            _build_quadrilateral(sides, lines, shape, camera)
+            for sides in combinations
+            if sum(side.support > 0 for side in sides) == side_count
+        )
+        if plausible := [item for item in candidates if item and item.is_plausible]:
+            return max(plausible, key=lambda candidate: candidate.score)
+    return None
+
+
+def measure_flat_support(lines: list[FrameLine]) -> float:
+    """Return the largest support of `lines` that are parallel or perpendicular to one another."""
+    axes = ([line.direction, get_perpendicular(line.direction)] for line in lines)
+    points_at_infinity = (np.column_stack([pair, [0, 0]]) for pair in axes)
+    return max(float(_measure_supports(points, lines).sum()) for points in points_at_infinity)
 
 
 def _group_by_side(
@@ -127,10 +135,8 @@ def _build_quadrilateral(
         return None
     points = np.cross(coefficients[:2], coefficients[2:])
     for missing in np.flatnonzero(coverage == 0):
-        inferred = infer_vanishing_point(coefficients[missing - 2], points[1 - missing % 2], camera)
-        if inferred is None:
-            return None
-        points[missing % 2] = inferred
+        axis = missing % 2
+        points[axis] = infer_vanishing_point(coefficients[missing - 2], points[1 - axis], camera)
     points = normalize_vectors(points)
     pose = estimate_plane_pose(points, camera)
     return Quadrilateral(corners, pose, side_lengths, coverage, _measure_supports(points, lines))

@@ -25,8 +25,9 @@ export const REASON_ADVICE: Record<Reason, ReasonAdvice> = {
     advice: "Hold the phone steady and let it focus, or import the original file.",
   },
   steep_angle: {
-    title: "Taken at a steep angle",
-    advice: "Hold the phone square to the screen, with all four edges of the radiograph in view.",
+    title: "Steep or unknown camera angle",
+    advice:
+      "Hold the phone square to the screen, and keep all four edges of the radiograph in the photo and the crop.",
   },
   low_confidence: {
     title: "Low confidence",
