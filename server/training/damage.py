@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 
+import cv2
 import numpy as np
 from numpy.random import Generator
 
@@ -9,12 +10,19 @@ from training import degradation
 from training.photos import simulate_photo
 from vertecor.engine.anatomy import APEX, CARINA, EDGES, fit_thorax_crop, get_vertebra_length
 from vertecor.engine.decoding import GrayImage
-from vertecor.engine.geometry import FloatArray, get_scale, transform_points
+from vertecor.engine.geometry import (
+    FloatArray,
+    build_similarity,
+    get_center,
+    get_scale,
+    transform_points,
+)
 from vertecor.engine.preprocessing import shrink_image
 
 Damage = Callable[[GrayImage, FloatArray, Generator], GrayImage]
 
 MAX_PHOTO_ANGLE = 15
+SCREENSHOT_LONG_SIDE = 1024
 
 
 def photograph_image(image: GrayImage, shape: FloatArray, random: Generator) -> GrayImage:
@@ -47,6 +55,21 @@ def annotate_image(image: GrayImage, shape: FloatArray, random: Generator) -> Gr
     return degradation.draw_calipers(small, segments + random.normal(0, 3, segments.shape), random)
 
 
+def take_screenshot(image: GrayImage, shape: FloatArray, random: Generator) -> GrayImage:
+    """Return `image` rotated in a viewer, with long caliper lines that could pass for its edges."""
+    scale = SCREENSHOT_LONG_SIDE / max(image.shape)
+    resized = cv2.resize(image, None, fx=scale, fy=scale)
+    center = get_center(resized.shape)
+    rotation = build_similarity(center, center, 0.9, random.normal(0, 0.08))
+    view = cv2.warpPerspective(resized, rotation, resized.shape[::-1])
+    points = transform_points(rotation, scale * shape)
+    offsets = random.uniform([0, -2], [0, 0.3], (3, 1, 2)) * get_vertebra_length(points)
+    segments = points[np.array([[0, 4], [0, 6], [0, 8]])] + offsets
+    annotated = degradation.draw_calipers(np.asarray(view, np.uint8), segments, random)
+    margins = random.choice([0, 20, 100], (2, 2))
+    return np.pad(annotated, margins, constant_values=degradation.choose_fill_level(random))
+
+
 def wash_out_image(image: GrayImage, shape: FloatArray, random: Generator) -> GrayImage:
     columns, rows = np.clip(shape[EDGES].astype(int), 0, np.array(image.shape[::-1]) - 1).T
     white_level = np.median(image[rows, columns]) * random.uniform(0.7, 1.1)
@@ -67,6 +90,7 @@ DAMAGES: dict[str, Damage] = {
     "blur": blur_image,
     "glare": add_reflection,
     "calipers": annotate_image,
+    "screenshot": take_screenshot,
     "washed out": wash_out_image,
     "tight crop": crop_tightly,
 }

@@ -21,7 +21,7 @@ from vertecor.engine.geometry import (
 )
 
 DATA_DIRECTORY_VARIABLE = "RADIOGRAPH_DATA_DIR"
-LABELS_PATH = Path(__file__).parent / "labels" / "labels.jsonl"
+LABEL_DIRECTORY = Path(__file__).parent / "labels"
 # Images in small/ were squashed to 224x224. Their labels assume a 5:4 original.
 SQUASHED_SIDE, RESTORED_WIDTH = 224, 280
 
@@ -63,10 +63,20 @@ def load_radiographs(*splits: str) -> list[Radiograph]:
     if DATA_DIRECTORY_VARIABLE not in os.environ:
         raise SystemExit(f"Set {DATA_DIRECTORY_VARIABLE} to the directory that holds index.csv.")
     directory = Path(os.environ[DATA_DIRECTORY_VARIABLE])
-    records = {item["id"]: item for item in map(json.loads, LABELS_PATH.read_text().splitlines())}
+    records = _read_records("labels.jsonl")
     with (directory / "index.csv").open(newline="", encoding="utf-8") as index:
         rows = [row for row in csv.DictReader(index) if row["split"] in splits]
     return [_parse_row(row, directory, records.get(row["id"], {})) for row in rows]
+
+
+def load_repeat_labels() -> dict[str, Label]:
+    """Return the labels of the second, blind pass, by image id."""
+    return {key: _parse_label(item) for key, item in _read_records("labels-repeat.jsonl").items()}
+
+
+def _read_records(file_name: str) -> dict[str, dict[str, Any]]:
+    lines = (LABEL_DIRECTORY / file_name).read_text().splitlines()
+    return {record["id"]: record for record in map(json.loads, lines)}
 
 
 def _parse_row(row: dict[str, str], directory: Path, record: dict[str, Any]) -> Radiograph:

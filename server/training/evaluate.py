@@ -10,7 +10,7 @@ import typer
 from training import metrics
 from training.benchmark import build_resource_rows
 from training.damage import DAMAGES
-from training.dataset import load_radiographs
+from training.dataset import load_radiographs, load_repeat_labels
 from training.trials import CLEAN, REORIENTATIONS, Trial, map_radiographs, run_trials
 from training.view_trials import run_view_trials, sample_view_groups
 from vertecor.engine.networks import WEIGHTS_DIRECTORY, compute_model_version
@@ -37,6 +37,7 @@ def evaluate_engine(
     resource_rows = build_resource_rows(radiographs, weights_directory)
     for rows in (
         [*metrics.build_target_rows(trials, view_trials), *resource_rows],
+        metrics.build_accuracy_rows(trials, load_repeat_labels()),
         metrics.build_condition_rows(trials),
         metrics.build_view_rows(view_trials),
     ):

@@ -6,8 +6,7 @@ import onnx
 import torch
 import typer
 
-from training.networks import LandmarkNetwork, SurveyNetwork
-from vertecor.engine.anatomy import SURVEY_SIZE, THORAX_SIZE
+from training.recipes import RECIPES, NetworkKind
 from vertecor.engine.networks import WEIGHTS_DIRECTORY
 
 CHECKPOINT_DIRECTORY = Path(__file__).parent / "checkpoints"
@@ -16,14 +15,13 @@ CHECKPOINT_DIRECTORY = Path(__file__).parent / "checkpoints"
 def export_checkpoints(
     checkpoint_directory: Path = CHECKPOINT_DIRECTORY, output_directory: Path = WEIGHTS_DIRECTORY
 ) -> None:
-    """Convert survey.pt and every landmark-*.pt."""
+    """Convert every KIND.pt and KIND-NUMBER.pt in `checkpoint_directory`."""
     for path in sorted(checkpoint_directory.glob("*.pt")):
-        is_survey = path.stem == "survey"
-        network = SurveyNetwork() if is_survey else LandmarkNetwork()
+        recipe = RECIPES[NetworkKind(path.stem.partition("-")[0])]
+        network = recipe.create_network()
         network.load_state_dict(torch.load(path))
-        side = SURVEY_SIZE if is_survey else THORAX_SIZE
         output_path = output_directory / f"{path.stem}.onnx"
-        example = (torch.zeros(1, 2, side, side),)
+        example = (torch.zeros(1, 2, recipe.input_size, recipe.input_size),)
         torch.onnx.export(
             network.eval(), example, output_path, input_names=["image"], external_data=False
         )

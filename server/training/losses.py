@@ -1,11 +1,11 @@
-"""Losses of the survey and landmark networks."""
+"""Heatmap targets, and the loss of each network."""
 
 import torch
 from torch import Tensor
 from torch.nn import functional
 
 from training.survey_samples import IGNORED
-from vertecor.engine.anatomy import EDGE_COUNT, SURVEY_SIZE, THORAX_SIZE
+from vertecor.engine.anatomy import EDGE_COUNT, PATCH_SIZE, SURVEY_SIZE, THORAX_SIZE
 
 Batch = dict[str, Tensor]
 
@@ -24,20 +24,32 @@ def create_heatmaps(keypoints: Tensor, sigmas: Tensor, input_size: int, size: in
     return (profiles[:, :, 1, :, None] * profiles[:, :, 0, None, :]).flatten(2)
 
 
+def compute_keypoint_loss(logits: Tensor, keypoints: Tensor, input_size: int) -> Tensor:
+    """Return the mean cross-entropy of the `keypoints` that are present."""
+    targets = create_heatmaps(keypoints, torch.ones(1), input_size, logits.shape[-1])
+    cross_entropy = -(targets * logits.flatten(2).log_softmax(dim=-1)).sum()
+    return cross_entropy / targets.sum().clamp(min=1)
+
+
+def compute_endplate_loss(outputs: tuple[Tensor, ...], batch: Batch) -> Tensor:
+    return compute_keypoint_loss(outputs[0], batch["keypoints"], PATCH_SIZE)
+
+
 def compute_landmark_loss(outputs: tuple[Tensor, ...], batch: Batch) -> Tensor:
+    """Compare the channels with the last keypoints, because the heart network has no endplates."""
     logits, mask_logits = outputs
-    targets = create_heatmaps(batch["keypoints"], LANDMARK_SIGMAS, THORAX_SIZE, logits.shape[-1])
+    last = slice(-logits.shape[1], None)
+    keypoints, weights = batch["keypoints"][:, last], LANDMARK_WEIGHTS[last]
+    targets = create_heatmaps(keypoints, LANDMARK_SIGMAS[last], THORAX_SIZE, logits.shape[-1])
     cross_entropy = -(targets * logits.flatten(2).log_softmax(dim=-1)).sum(dim=-1)
-    keypoint_loss = (cross_entropy * LANDMARK_WEIGHTS).mean() / LANDMARK_WEIGHTS.mean()
+    keypoint_loss = (cross_entropy * weights).mean() / weights.mean()
     mask_loss = functional.binary_cross_entropy_with_logits(mask_logits, batch["mask"])
     return keypoint_loss + 15 * mask_loss
 
 
 def compute_survey_loss(outputs: tuple[Tensor, ...], batch: Batch) -> Tensor:
     logits, *class_logits = outputs
-    targets = create_heatmaps(batch["keypoints"], torch.ones(1), SURVEY_SIZE, logits.shape[-1])
-    cross_entropy = -(targets * logits.flatten(2).log_softmax(dim=-1)).sum()
-    loss = 0.7 * cross_entropy / targets.sum().clamp(min=1)
+    loss = 0.7 * compute_keypoint_loss(logits, batch["keypoints"], SURVEY_SIZE)
     labels = batch["classes"].long().unbind(dim=1)
     for weight, scores, label in zip((2.0, 0.6, 0.4), class_logits, labels, strict=True):
         total = functional.cross_entropy(

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 import numpy as np
 
 from training.damage import DAMAGES
+from training.dataset import Label
 from training.trials import CLEAN, REORIENTATIONS, Trial
 from training.view_trials import CAT_LATERAL, DOG_LATERAL, ViewTrial
 from vertecor.engine.results import Reason
@@ -13,6 +14,7 @@ Row = Sequence[object]
 
 LARGE_HEART_VHS = 11.5
 GROSS_VHS_ERROR = 1.0
+ERRORS_FORMAT = "{:.3f} / {:.3f}"
 
 
 def format_table(rows: Sequence[Row]) -> str:
@@ -39,13 +41,18 @@ def select_trials(trials: list[Trial], conditions: Iterable[str]) -> list[Trial]
     return [trial for trial in trials if trial.condition in names]
 
 
+def select_clean_trials(trials: list[Trial], is_squashed: bool) -> list[Trial]:
+    clean = select_trials(trials, [CLEAN])
+    return [trial for trial in clean if trial.radiograph.is_squashed == is_squashed]
+
+
 def build_target_rows(trials: list[Trial], view_trials: list[ViewTrial]) -> list[Row]:
     clean = select_trials(trials, [CLEAN])
-    full = [trial for trial in clean if not trial.radiograph.is_squashed]
-    small = [trial for trial in clean if trial.radiograph.is_squashed]
+    full, small = (select_clean_trials(trials, is_squashed) for is_squashed in (False, True))
     large = [trial.vhs_error for trial in clean if trial.label.vhs > LARGE_HEART_VHS]
     photos, turns = compute_shifts(trials, ["photo"]), compute_shifts(trials, REORIENTATIONS)
     dogs = [item.reason is not None for item in view_trials if item.group == DOG_LATERAL]
+    measurable = [trial.outcome.reason is not None for trial in clean]
     cats = [item.reason is None for item in view_trials if item.group == CAT_LATERAL]
     others = [t.reason is None for t in view_trials if t.group not in (DOG_LATERAL, CAT_LATERAL)]
     damaged = select_trials(trials, DAMAGES)
@@ -58,10 +65,31 @@ def build_target_rows(trials: list[Trial], view_trials: list[ViewTrial]) -> list
         ("Largest VHS shift: turned, mirrored, inverted", len(turns), f"{max(turns):.2f}", "0.1"),
         ("Wrong views with no warning", len(others), _format_rate(others), "1%"),
         ("Cat laterals with no warning", len(cats), _format_rate(cats), "5%"),
-        ("Dog laterals warned or refused", len(dogs), _format_rate(dogs), "5%"),
+        ("Measurable dog laterals warned", len(measurable), _format_rate(measurable), "5%"),
+        ("Unselected dog laterals warned", len(dogs), _format_rate(dogs), "5%"),
         ("No warning and over 1.0 VHS off, clean", len(clean), count_gross_errors(clean), 0),
         ("No warning and over 1.0 VHS off, damaged", len(damaged), count_gross_errors(damaged), 0),
     ]
+
+
+def build_accuracy_rows(trials: list[Trial], repeat_labels: dict[str, Label]) -> list[Row]:
+    """Return the clean errors by split, and beside those of a second labelling pass."""
+    rows: list[Row] = [("Images", "n", "Engine", "Second labelling pass")]
+    for directory, is_squashed in (("`full/`", False), ("`small/`", True)):
+        clean = select_clean_trials(trials, is_squashed)
+        for split in ("validation", "test"):
+            group = [trial for trial in clean if trial.radiograph.split == split]
+            rows.append((f"{directory}, {split}", len(group), _format_errors(group), ""))
+        repeated = [trial for trial in clean if trial.radiograph.id in repeat_labels]
+        pairs = [(trial.label, repeat_labels[trial.radiograph.id]) for trial in repeated]
+        differences = [
+            (first.vhs - second.vhs, first.vlas - second.vlas) for first, second in pairs
+        ]
+        repeat_errors = ERRORS_FORMAT.format(*np.abs(differences).mean(axis=0))
+        rows.append(
+            (f"{directory}, labelled twice", len(pairs), _format_errors(repeated), repeat_errors)
+        )
+    return rows
 
 
 def build_condition_rows(trials: list[Trial]) -> list[Row]:
@@ -93,7 +121,7 @@ def count_gross_errors(trials: list[Trial]) -> int:
 
 
 def _format_errors(trials: list[Trial]) -> str:
-    return "{:.3f} / {:.3f}".format(*compute_mean_errors(trials)) if trials else "-"
+    return ERRORS_FORMAT.format(*compute_mean_errors(trials)) if trials else "-"
 
 
 def _format_rate(flags: list[bool]) -> str:

@@ -1,4 +1,4 @@
-"""The survey and landmark networks: two sizes of one residual U-Net."""
+"""The survey, landmark, heart and endplate networks: variants of one residual U-Net."""
 
 from itertools import pairwise
 
@@ -34,7 +34,7 @@ class ResidualBlock(nn.Module):
 
 
 class UNet(nn.Module):
-    """Encodes at strides 4, 8, 16 and 32, and decodes back to stride 4."""
+    """Encodes at strides 4, 8 and so on, one per width, and decodes back to stride 4."""
 
     def __init__(self, widths: list[int], block_counts: list[int]) -> None:
         super().__init__()
@@ -53,7 +53,7 @@ class UNet(nn.Module):
         )
 
     def forward(self, image: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the features at stride 4 and at stride 32."""
+        """Return the features at stride 4 and at the largest stride."""
         levels = [image]
         for encoder in self.encoders:
             levels.append(encoder(levels[-1]))
@@ -79,20 +79,59 @@ class SurveyNetwork(nn.Module):
         return (self.keypoint_head(fine), *torch.split(class_logits, CLASS_COUNTS, dim=1))
 
 
-class LandmarkNetwork(nn.Module):
-    """Returns keypoint logits and heart mask logits, both at stride 2."""
+class HeatmapNetwork(nn.Module):
+    """A U-Net whose head doubles the resolution, for logits at stride 2."""
 
-    def __init__(self) -> None:
+    def __init__(
+        self, backbone: UNet, neck: nn.Module, neck_width: int, channel_count: int
+    ) -> None:
         super().__init__()
-        self.backbone = UNet([32, 56, 96, 128], [1, 1, 2, 1])
-        self.neck = nn.Sequential(create_convolution(32, 48, kernel_size=1), nn.ReLU(inplace=True))
-        self.head = nn.Conv2d(48, 4 * (KEYPOINT_COUNT + 2), 1)
+        self.backbone, self.neck = backbone, neck
+        self.head = nn.Conv2d(neck_width, 4 * channel_count, 1)
         # Equal weights for the four subpixels avoid checkerboard artefacts early in training.
         self.head.weight.data = self.head.weight.data[::4].repeat_interleave(4, dim=0)
         nn.init.zeros_(self.head.get_parameter("bias"))
 
+    def compute_logits(self, image: Tensor) -> Tensor:
+        return functional.pixel_shuffle(self.head(self.neck(self.backbone(image)[0])), 2)
+
+
+class CropNetwork(HeatmapNetwork):
+    def __init__(self, channel_count: int) -> None:
+        neck = nn.Sequential(create_convolution(32, 48, kernel_size=1), nn.ReLU(inplace=True))
+        super().__init__(UNet([32, 56, 96, 128], [1, 1, 2, 1]), neck, 48, channel_count)
+
+
+class LandmarkNetwork(CropNetwork):
+    """Returns the logits of all keypoints, and of the heart mask."""
+
+    def __init__(self) -> None:
+        super().__init__(channel_count=KEYPOINT_COUNT + 2)
+
     def forward(self, image: Tensor) -> tuple[Tensor, ...]:
-        logits = functional.pixel_shuffle(self.head(self.neck(self.backbone(image)[0])), 2)
+        logits = self.compute_logits(image)
         edges, heart, any_edge, mask = torch.split(logits, [EDGE_COUNT, 3, 1, 1], dim=1)
         # One shared channel finds endplates, so the nine others only have to number them.
         return torch.cat([edges + any_edge, heart], dim=1), mask[:, 0]
+
+
+class HeartNetwork(CropNetwork):
+    """Returns the logits of the carina, the apex and the atrium, and of the heart mask."""
+
+    def __init__(self) -> None:
+        super().__init__(channel_count=4)
+
+    def forward(self, image: Tensor) -> tuple[Tensor, ...]:
+        logits = self.compute_logits(image)
+        return logits[:, :3], logits[:, 3]
+
+
+class EndplateNetwork(HeatmapNetwork):
+    """Returns the logits of the previous, the central and the next endplate of a patch."""
+
+    def __init__(self) -> None:
+        super().__init__(UNet([32, 48, 64], [1, 1, 1]), nn.Identity(), 32, channel_count=4)
+
+    def forward(self, image: Tensor) -> tuple[Tensor, ...]:
+        edges, any_edge = torch.split(self.compute_logits(image), [3, 1], dim=1)
+        return (edges + any_edge,)

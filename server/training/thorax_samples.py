@@ -1,4 +1,4 @@
-"""Training samples for the landmark network: deformed, degraded, aligned thorax crops."""
+"""Training samples for the landmark and heart networks: deformed, degraded, aligned crops."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -18,7 +18,7 @@ from vertecor.engine.anatomy import (
     OUTLINE,
     PIXELS_PER_VERTEBRA,
     THORAX_SIZE,
-    fit_thorax_crop,
+    get_vertebra_length,
 )
 from vertecor.engine.decoding import GrayImage
 from vertecor.engine.geometry import (
@@ -26,7 +26,6 @@ from vertecor.engine.geometry import (
     build_resize_matrix,
     build_similarity,
     get_perpendicular,
-    get_scale,
     transform_points,
 )
 from vertecor.engine.preprocessing import OVERSAMPLING, Tensor, normalize_crop, shrink_image
@@ -44,13 +43,17 @@ class ThoraxSource:
     shape: FloatArray
 
 
-def prepare_thorax_source(radiograph: Radiograph, shape: FloatArray) -> ThoraxSource:
-    crop_scale = get_scale(fit_thorax_crop(shape))
+def prepare_thorax_source(
+    radiograph: Radiograph, shape: FloatArray, pixels_per_vertebra: float
+) -> ThoraxSource:
+    crop_scale = pixels_per_vertebra / get_vertebra_length(shape)
     image, matrix = shrink_image(radiograph.read_image(), OVERSAMPLING * crop_scale)
     return ThoraxSource(image, transform_points(matrix, shape))
 
 
-def create_thorax_sample(source: ThoraxSource, random: Generator) -> dict[str, Tensor]:
+def create_thorax_sample(
+    fit_crop: Callable[[FloatArray], FloatArray], source: ThoraxSource, random: Generator
+) -> dict[str, Tensor]:
     stretch = np.eye(3)
     stretch[:2, :2] += random.normal(0, [[0.06, 0.04], [0.04, 0.06]])
     jitter = build_similarity(
@@ -59,7 +62,7 @@ def create_thorax_sample(source: ThoraxSource, random: Generator) -> dict[str, T
         float(np.exp(random.normal(0, 0.07))),
         random.normal(0, 0.1),
     )
-    matrix = jitter @ fit_thorax_crop(transform_points(stretch, source.shape)) @ stretch
+    matrix = jitter @ fit_crop(transform_points(stretch, source.shape)) @ stretch
     crop, shape = warp_source(source, matrix, random)
     if random.random() < 0.25:
         _cut_field_of_view(crop, shape, random)
@@ -89,7 +92,7 @@ def _create_displacement(
     heart_radius = 0.8 * np.linalg.norm(shape[APEX] - shape[CARINA])
     growth = random.uniform(-0.15, 0.24) + random.normal(0, 0.04, 2)
     centers = np.vstack([shape[[ATRIUM, CARINA]], random.uniform(0, THORAX_SIZE, (6, 2))])
-    radii = np.array([1.6, 1.6] + [3.5] * 6) * PIXELS_PER_VERTEBRA
+    radii = np.array([1.6, 1.6] + [3.5] * 6) * get_vertebra_length(shape)
     shifts = random.normal(0, 0.085, (8, 2)) * radii[:, None]
 
     def get_displacement(points: FloatArray) -> FloatArray:
@@ -122,9 +125,9 @@ def _cut_field_of_view(crop: GrayImage, shape: FloatArray, random: Generator) ->
     """Blank `crop` outside a tight, rotated rectangle around T4 to T10 and the heart."""
     rotation = build_similarity(CROP_CENTER, CROP_CENTER, angle=random.normal(-0.15, 0.15))
     essential = transform_points(rotation, np.vstack([shape[:7], shape[CARINA:]]))
-    margins = random.uniform(0.3, 3.5, (2, 2)) * PIXELS_PER_VERTEBRA
+    margins = (random.uniform(0.3, 3.5, (2, 2)) - [[0, 0], [1, 0]]) * get_vertebra_length(shape)
     left, top = essential.min(axis=0) - margins[0]
-    right, bottom = essential.max(axis=0) + margins[1] - [PIXELS_PER_VERTEBRA, 0]
+    right, bottom = essential.max(axis=0) + margins[1]
     corners = np.array([[left, top], [right, top], [right, bottom], [left, bottom]])
     visible = np.zeros_like(crop)
     polygon = transform_points(np.linalg.inv(rotation), corners).astype(np.int32)

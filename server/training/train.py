@@ -1,7 +1,6 @@
 """Train one network on one CPU core: `python -m training.train --help`."""
 
 import time
-from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
 
@@ -11,24 +10,13 @@ import torch
 import typer
 from torch import nn
 
-from training.losses import Batch, compute_landmark_loss, compute_survey_loss
-from training.networks import LandmarkNetwork, SurveyNetwork
+from training.losses import Batch
 from training.optimizer import HybridOptimizer
-from training.sampling import Sampler, create_landmark_sampler, create_survey_sampler
+from training.recipes import RECIPES, NetworkKind
+from training.sampling import Sampler
 
 WARMUP_STEPS = 40
 REPORT_INTERVAL = 100
-
-
-class NetworkKind(StrEnum):
-    SURVEY = "survey"
-    LANDMARK = "landmark"
-
-
-RECIPES = {
-    NetworkKind.SURVEY: (SurveyNetwork, create_survey_sampler, compute_survey_loss, 24),
-    NetworkKind.LANDMARK: (LandmarkNetwork, create_landmark_sampler, compute_landmark_loss, 12),
-}
 
 
 def draw_batch(sampler: Sampler, size: int, random: np.random.Generator) -> Batch:
@@ -58,21 +46,27 @@ def train_network(
     torch.set_flush_denormal(True)
     torch.manual_seed(seed)
     random = np.random.default_rng(seed)
-    create_network, create_sampler, compute_loss, batch_size = RECIPES[kind]
-    sampler = create_sampler(dict(np.load(pseudo_labels)) if pseudo_labels else {})
-    network: nn.Module = create_network()
+    recipe = RECIPES[kind]
+    sampler = recipe.create_sampler(dict(np.load(pseudo_labels)) if pseudo_labels else {})
+    network = recipe.create_network()
     if resume:
         network.load_state_dict(torch.load(resume))
     network.to(memory_format=torch.channels_last)
     optimizer = HybridOptimizer(network)
+
+    def compute_batch_loss(batch: Batch) -> torch.Tensor:
+        images = batch["image"].contiguous(memory_format=torch.channels_last)
+        return recipe.compute_loss(network(images), batch)
+
+    compute_compiled_loss = torch.compile(compute_batch_loss)
     losses: list[float] = []
     for step in range(1, steps + 1):
         progress = max(step / steps, (time.monotonic() - start_time) / (60 * minutes))
         if progress > 1:
             break
-        batch = draw_batch(sampler, batch_size, random)
+        batch = draw_batch(sampler, recipe.batch_size, random)
         network.zero_grad()
-        loss = compute_loss(network(batch["image"]), batch)
+        loss = compute_compiled_loss(batch)
         torch.autograd.backward(loss)
         optimizer.update_parameters(peak_rate * min(step / WARMUP_STEPS, 1, (1 - progress) / 0.8))
         losses.append(loss.item())

@@ -78,8 +78,9 @@ def test_score_outside_the_accepted_range_is_rejected(engine, reading, lengths):
     assert caught.value.reason is Reason.OUT_OF_RANGE
 
 
-def test_cut_off_spine_is_reported(engine, small_heart, reference):
-    top = int(reference.landmarks.vertebra_edges[2].y)
+@pytest.mark.parametrize("edge_index", [2, 4])
+def test_cut_off_spine_is_reported(engine, small_heart, reference, edge_index):
+    top = int(reference.landmarks.vertebra_edges[edge_index].y)
     assert run_engine(engine, small_heart[top:]).reason is Reason.SPINE_CUT_OFF
 
 

@@ -3,7 +3,7 @@ import numpy as np
 import pytest
 
 from tests.engine.shapes import get_landmark_coordinates
-from training.photos import simulate_photo
+from training.photos import PHOTO_SHAPE, simulate_photo
 from training.trials import run_engine
 from vertecor.engine.geometry import get_corners, transform_points
 from vertecor.engine.results import Framing, Reason
@@ -38,6 +38,36 @@ def test_photo_with_one_edge_out_of_view_is_still_corrected(engine, small_heart,
 def test_steep_angle_is_reported(engine, small_heart):
     photo = simulate_photo(small_heart, 40, 5, np.random.default_rng(1))
     assert run_engine(engine, photo.image).reason is Reason.STEEP_ANGLE
+
+
+def test_camera_photo_with_no_edge_in_view_gets_a_warning(engine, small_heart):
+    assert engine.measure_radiograph(small_heart, UNCROPPED).reason is Reason.STEEP_ANGLE
+
+
+def test_square_camera_photo_gets_no_warning(engine, small_heart):
+    photo = simulate_photo(small_heart, 0, 0, np.random.default_rng(2))
+    assert engine.measure_radiograph(photo.image, UNCROPPED).reason is None
+
+
+@pytest.fixture(scope="module")
+def photo_in_black_room(small_heart):
+    homography = simulate_photo(small_heart, 18, 4, np.random.default_rng(4)).homography
+    return cv2.warpPerspective(cv2.add(small_heart, 20), homography, PHOTO_SHAPE[::-1])
+
+
+def test_camera_photo_in_a_black_room_is_corrected(engine, photo_in_black_room, reference):
+    measurement = engine.measure_radiograph(photo_in_black_room, UNCROPPED)
+    assert measurement.vhs == pytest.approx(reference.vhs, abs=0.21)
+
+
+def test_imported_photo_in_a_black_room_gets_a_warning(engine, photo_in_black_room):
+    assert engine.measure_radiograph(photo_in_black_room).reason is Reason.STEEP_ANGLE
+
+
+def test_caliper_line_in_a_flat_screenshot_is_not_a_slanted_edge(engine, small_heart):
+    annotated = cv2.line(small_heart.copy(), (0, 170), (1519, 40), 255, 4, cv2.LINE_AA)
+    screenshot = np.pad(annotated, ((0, 80), (80, 80)), constant_values=255)
+    assert engine.reader.read_radiograph(screenshot).frame is None
 
 
 @pytest.mark.parametrize("collimator", COLLIMATORS)

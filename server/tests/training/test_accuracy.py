@@ -6,6 +6,7 @@ import pytest
 from training import metrics
 from training.trials import CLEAN, run_engine, run_trials
 from training.view_trials import CAT_LATERAL, DOG_LATERAL, get_view_group, sample_view_groups
+from vertecor.engine.anatomy import APEX, get_vertebra_length
 from vertecor.engine.measuring import Engine
 from vertecor.engine.scoring import score_shape
 
@@ -24,7 +25,7 @@ def clean_trials(engine, held_out_radiographs):
     ("is_squashed", "vhs_limit", "vlas_limit"), [(False, 0.2, 0.145), (True, 0.21, 0.205)]
 )
 def test_mean_absolute_error(clean_trials, is_squashed, vhs_limit, vlas_limit):
-    trials = [trial for trial in clean_trials if trial.radiograph.is_squashed == is_squashed]
+    trials = metrics.select_clean_trials(clean_trials, is_squashed)
     vhs_error, vlas_error = metrics.compute_mean_errors(trials)
     assert vhs_error <= vhs_limit
     assert vlas_error <= vlas_limit
@@ -42,6 +43,13 @@ def test_simulated_photos_shift_vhs_little(engine, clean_trials):
     full = [trial.radiograph for trial in clean_trials if not trial.radiograph.is_squashed]
     photo_trials = [trial for item in full[::2] for trial in run_trials(engine, item, ["photo"])]
     assert np.mean(metrics.compute_shifts(clean_trials + photo_trials, ["photo"])) <= 0.15
+
+
+def test_barely_cut_off_apex_gets_a_warning(engine, clean_trials):
+    for trial in clean_trials[::10]:
+        bottom = int(trial.label.shape[APEX, 1] - 0.3 * get_vertebra_length(trial.label.shape))
+        outcome = run_engine(engine, trial.radiograph.read_image()[:bottom])
+        assert outcome.reason is not None, trial.radiograph.id
 
 
 def test_wrong_views_get_a_warning(engine, held_out_radiographs):

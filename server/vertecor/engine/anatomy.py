@@ -8,7 +8,14 @@ from enum import IntEnum
 
 import numpy as np
 
-from vertecor.engine.geometry import FloatArray, fit_similarity, get_center, get_segment_lengths
+from vertecor.engine.geometry import (
+    FloatArray,
+    build_similarity,
+    fit_similarity,
+    get_center,
+    get_segment_lengths,
+    transform_points,
+)
 
 EDGE_COUNT = 9
 EDGES = slice(0, EDGE_COUNT)
@@ -19,8 +26,12 @@ OUTLINE = slice(KEYPOINT_COUNT, KEYPOINT_COUNT + OUTLINE_POINT_COUNT)
 
 SURVEY_SIZE = 128
 THORAX_SIZE = 192
+PATCH_SIZE = 96
 SURVEY_CENTER = get_center((SURVEY_SIZE, SURVEY_SIZE))
 CROP_CENTER = get_center((THORAX_SIZE, THORAX_SIZE))
+PATCH_CENTER = get_center((PATCH_SIZE, PATCH_SIZE))
+PATCH_PIXELS_PER_VERTEBRA = 30.0
+LONG_AXIS_PIXELS = 116.0
 
 # Approximate mean keypoints in vertebrae, with T4 at the origin and T10 on the x axis.
 MEAN_KEYPOINTS = np.array(
@@ -45,6 +56,24 @@ def fit_thorax_crop(shape: FloatArray) -> FloatArray:
     """Return the similarity from the coordinates of `shape` to the aligned thorax crop."""
     template = (MEAN_KEYPOINTS - THORAX_CENTER) * PIXELS_PER_VERTEBRA + CROP_CENTER
     return fit_similarity(shape[ALIGNMENT_INDICES], template[ALIGNMENT_INDICES])
+
+
+def fit_heart_crop(shape: FloatArray) -> FloatArray:
+    """Return the similarity to a crop in which every heart has the same long axis."""
+    to_thorax = fit_thorax_crop(shape)
+    carina, apex = transform_points(to_thorax, shape[[CARINA, APEX]])
+    length = max(float(np.linalg.norm(apex - carina)), 2 * PIXELS_PER_VERTEBRA)
+    return build_similarity((carina + apex) / 2, CROP_CENTER, LONG_AXIS_PIXELS / length) @ to_thorax
+
+
+def fit_endplate_patches(edges: FloatArray) -> list[FloatArray]:
+    """Return for each of `edges` the similarity to a patch centred on it, with a level spine."""
+    scale = PATCH_PIXELS_PER_VERTEBRA / max(get_vertebra_length(edges), 1)
+    tangents = np.gradient(edges, axis=0)
+    return [
+        build_similarity(edge, PATCH_CENTER, scale, -angle)
+        for edge, angle in zip(edges, np.arctan2(tangents[:, 1], tangents[:, 0]), strict=True)
+    ]
 
 
 def get_vertebra_length(shape: FloatArray) -> float:

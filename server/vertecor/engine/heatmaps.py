@@ -1,17 +1,35 @@
 """Decoding of network outputs into points. Coordinates are heatmap cells."""
 
+from typing import NamedTuple
+
 import cv2
 import numpy as np
 from scipy.special import expit
 
 from vertecor.engine.anatomy import OUTLINE_POINT_COUNT
-from vertecor.engine.geometry import FloatArray
+from vertecor.engine.geometry import FloatArray, build_resize_matrix, get_scale, transform_points
 from vertecor.engine.preprocessing import Tensor
 
+OUTPUT_STRIDE = 2
 MAX_EDGE_CANDIDATES = 16
 # Standard deviation of the change from one vertebra's vector to the next, in vertebrae.
 STEP_CHANGE_SIGMA = 0.13
 RAY_STEP = 0.5
+
+
+class Estimate(NamedTuple):
+    points: FloatArray
+    spreads: FloatArray
+    """One for each of the leading `points` that has a heatmap, in the same unit."""
+
+    def map_to_image(self, to_crop: FloatArray) -> "Estimate":
+        pixels_per_cell = OUTPUT_STRIDE / get_scale(to_crop)
+        return Estimate(map_cells(self.points, to_crop), self.spreads * pixels_per_cell)
+
+
+def map_cells(cells: FloatArray, to_crop: FloatArray, stride: float = OUTPUT_STRIDE) -> FloatArray:
+    """Return `cells` in the pixels of the image from which `to_crop` cut the network's input."""
+    return transform_points(np.linalg.inv(to_crop) @ build_resize_matrix(stride, stride), cells)
 
 
 def convert_to_probabilities(logits: Tensor) -> Tensor:
@@ -30,6 +48,18 @@ def measure_spread(heatmap: Tensor, point: FloatArray) -> float:
     """Return the mean distance of the probability mass of `heatmap` from `point`."""
     axis = np.arange(len(heatmap))
     return float(np.sum(heatmap * np.hypot(axis[None, :] - point[0], axis[:, None] - point[1])))
+
+
+def locate_peaks(heatmaps: Tensor, radius: int) -> Estimate:
+    points = np.array([locate_peak(heatmap, radius) for heatmap in heatmaps])
+    return Estimate(points, np.array(list(map(measure_spread, heatmaps, points))))
+
+
+def locate_heart(keypoint_logits: Tensor, mask_logits: Tensor) -> Estimate:
+    """Return the carina, the apex and the atrium, followed by the outline."""
+    keypoints, spreads = locate_peaks(convert_to_probabilities(keypoint_logits), radius=8)
+    carina, apex, _ = keypoints
+    return Estimate(np.vstack([keypoints, trace_outline(mask_logits, carina, apex)]), spreads)
 
 
 def trace_endplates(heatmaps: Tensor, vertebra_length: float) -> tuple[FloatArray, FloatArray]:

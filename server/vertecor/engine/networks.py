@@ -25,6 +25,14 @@ class Network:
         return [np.asarray(output[0], np.float32) for output in outputs]
 
 
+class Networks:
+    def __init__(self, directory: Path) -> None:
+        self.survey = Network(directory / "survey.onnx")
+        self.landmark = [Network(path) for path in sorted(directory.glob("landmark-*.onnx"))]
+        self.heart = [Network(path) for path in sorted(directory.glob("heart-*.onnx"))]
+        self.endplate = Network(directory / "endplate.onnx")
+
+
 def compute_model_version(directory: Path) -> str:
     """Return a digest of the weights and the calibration in `directory`."""
     digest = hashlib.sha256()

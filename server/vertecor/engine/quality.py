@@ -6,25 +6,22 @@ import numpy as np
 from vertecor.engine.anatomy import (
     CARINA,
     EDGES,
-    KEYPOINT_COUNT,
     OUTLINE,
     fit_thorax_crop,
     get_vertebra_length,
 )
 from vertecor.engine.confidence import VHS_TOLERANCE
-from vertecor.engine.geometry import FloatArray, get_overflow, transform_points
+from vertecor.engine.geometry import FloatArray, get_overflow, get_perpendicular, transform_points
 from vertecor.engine.localization import Localization
 from vertecor.engine.markup import cut_spine
-from vertecor.engine.perspective import Surround
 from vertecor.engine.reading import Reading
 from vertecor.engine.results import Reason
-from vertecor.engine.scoring import Scores, find_short_axis, score_shape
+from vertecor.engine.scoring import Scores, score_shape
 
 STEEP_TILT_DEGREES = 32.0
-# How far a point may be inferred past the image border, in vertebrae.
-MAX_SPINE_OVERFLOW = 0.7
-# The networks put the apex of a cut-off heart just inside the border, in vertebrae.
-MIN_HEART_MARGIN = 0.2
+# The networks put cut-off landmarks just inside the border, so these margins, in vertebrae, must
+# be in view: dorsal to the measured spine, and around the heart.
+MIN_SPINE_MARGIN, MIN_HEART_MARGIN = 0.5, 0.35
 GLARE_LEVEL = 225
 BLURRED_SHARPNESS, UNUSABLE_SHARPNESS = 0.48, 0.34
 
@@ -32,13 +29,13 @@ BLURRED_SHARPNESS, UNUSABLE_SHARPNESS = 0.48, 0.34
 def find_fault(reading: Reading, scores: Scores) -> Reason | None:
     """Return a fault that forces a warning, because the networks can be sure and wrong under it."""
     shape = reading.localization.shape
-    spine = cut_spine(shape[EDGES], max(scores.long_axis, scores.short_axis))
-    if _measure_overflow(reading, spine) > MAX_SPINE_OVERFLOW:
+    dorsal_edges = shape[EDGES] + MIN_SPINE_MARGIN * get_perpendicular(
+        np.gradient(shape[EDGES], axis=0)
+    )
+    spine = cut_spine(dorsal_edges, max(scores.long_axis, scores.short_axis))
+    if _measure_overflow(reading, spine) > 0:
         return Reason.SPINE_CUT_OFF
-    if _measure_overflow(reading, spine[:2]) > 0:
-        return Reason.SPINE_CUT_OFF
-    heart = np.vstack([shape[CARINA:KEYPOINT_COUNT], find_short_axis(shape)])
-    if _measure_overflow(reading, heart) > -MIN_HEART_MARGIN:
+    if _measure_overflow(reading, shape[CARINA:]) > -MIN_HEART_MARGIN:
         return Reason.ANATOMY_NOT_FOUND
     if _is_angle_unsafe(reading, scores):
         return Reason.STEEP_ANGLE
@@ -75,11 +72,12 @@ def _measure_overflow(reading: Reading, points: FloatArray) -> float:
 
 def _is_angle_unsafe(reading: Reading, scores: Scores) -> bool:
     frame = reading.frame
-    if frame is None or frame.surround is Surround.ANATOMY:
-        return False
-    if frame.surround is Surround.SCENE:
+    if frame is None:
+        # Without edges the tilt of a photo is unknown, and 10 degrees shift VHS by about 0.6.
+        return reading.is_known_photo
+    if frame.needs_correction:
         return frame.tilt_degrees > STEEP_TILT_DEGREES
-    # A skewed shutter is never corrected, but a photo in a black room can look the same.
+    # A skewed collimator is never corrected, but a photo in a black room can look the same.
     corrected = score_shape(transform_points(frame.homography, reading.localization.shape))
     return abs(corrected.vhs - scores.vhs) > VHS_TOLERANCE
 

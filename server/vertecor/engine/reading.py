@@ -11,8 +11,8 @@ from vertecor.engine.camera import estimate_camera
 from vertecor.engine.decoding import GrayImage
 from vertecor.engine.geometry import FloatArray, fit_similarity, transform_points
 from vertecor.engine.localization import Localization, localize_landmarks
-from vertecor.engine.networks import Network
-from vertecor.engine.perspective import Surround, TiltedFrame, find_tilted_frame
+from vertecor.engine.networks import Networks
+from vertecor.engine.perspective import Frame, find_frame
 from vertecor.engine.preprocessing import shrink_image
 from vertecor.engine.results import Framing
 from vertecor.engine.survey import classify_view, find_orientation, locate_thorax
@@ -30,32 +30,38 @@ class Reading:
     """From the plane to the pixels of the input image."""
     image_shape: tuple[int, ...]
     view_probability: float
-    frame: TiltedFrame | None
-    """Its homography has been applied only if its surround is `Surround.SCENE`."""
+    frame: Frame | None
+    is_known_photo: bool
 
 
 class RadiographReader:
     def __init__(self, weights_directory: Path, thread_count: int) -> None:
-        self.survey_network = Network(weights_directory / "survey.onnx")
-        paths = sorted(weights_directory.glob("landmark-*.onnx"))
-        self.landmark_networks = [Network(path) for path in paths]
-        self.executor = ThreadPoolExecutor(thread_count)
+        self._networks = Networks(weights_directory)
+        self._executor = ThreadPoolExecutor(thread_count)
 
     def read_radiograph(self, image: GrayImage, framing: Framing | None = None) -> Reading:
         small, shrink_matrix = shrink_image(image, WORKING_LONG_SIDE / max(image.shape))
-        orientation = find_orientation(self.survey_network, self.executor, small)
+        orientation = find_orientation(self._networks.survey, self._executor, small)
         plane = orientation.transform_image(small)
         to_plane = orientation.build_matrix(small.shape) @ shrink_matrix
-        keypoints = locate_thorax(self.survey_network, plane)
+        keypoints = locate_thorax(self._networks.survey, plane)
         camera = estimate_camera(image.shape, framing).transform(to_plane)
-        frame = find_tilted_frame(plane, keypoints, camera)
-        if frame and frame.surround is Surround.SCENE:
+        is_known_photo = framing is not None
+        frame = find_frame(plane, keypoints, camera, is_known_photo)
+        if frame and frame.needs_correction:
             # The similarity keeps the thorax where it is, so the canvas can keep its size.
             rectified = transform_points(frame.homography, keypoints)
             homography = fit_similarity(rectified, keypoints) @ frame.homography
             warped = cv2.warpPerspective(plane, homography, plane.shape[::-1])
             plane, to_plane = np.asarray(warped, np.uint8), homography @ to_plane
             keypoints = transform_points(homography, keypoints)
-        localization = localize_landmarks(self.landmark_networks, self.executor, plane, keypoints)
-        view_probability = classify_view(self.survey_network, plane, localization.shape)
-        return Reading(localization, np.linalg.inv(to_plane), image.shape, view_probability, frame)
+        localization = localize_landmarks(self._networks, self._executor, plane, keypoints)
+        view_probability = classify_view(self._networks.survey, plane, localization.shape)
+        return Reading(
+            localization,
+            np.linalg.inv(to_plane),
+            image.shape,
+            view_probability,
+            frame,
+            is_known_photo,
+        )
