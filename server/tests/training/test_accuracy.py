@@ -22,7 +22,7 @@ def clean_trials(engine, held_out_radiographs):
 
 
 @pytest.mark.parametrize(
-    ("is_squashed", "vhs_limit", "vlas_limit"), [(False, 0.2, 0.145), (True, 0.21, 0.205)]
+    ("is_squashed", "vhs_limit", "vlas_limit"), [(False, 0.13, 0.12), (True, 0.185, 0.165)]
 )
 def test_mean_absolute_error(clean_trials, is_squashed, vhs_limit, vlas_limit):
     trials = metrics.select_clean_trials(clean_trials, is_squashed)
@@ -36,7 +36,7 @@ def test_no_result_without_a_warning_is_over_one_vertebra_off(clean_trials):
 
 
 def test_few_labelled_laterals_get_a_warning(clean_trials):
-    assert np.mean([trial.outcome.reason is not None for trial in clean_trials]) <= 0.12
+    assert np.mean([trial.outcome.reason is not None for trial in clean_trials]) <= 0.06
 
 
 def test_simulated_photos_shift_vhs_little(engine, clean_trials):

@@ -22,20 +22,17 @@ STEEP_TILT_DEGREES = 32.0
 # The networks put cut-off landmarks just inside the border, so these margins, in vertebrae, must
 # be in view: dorsal to the measured spine, and around the heart.
 MIN_SPINE_MARGIN, MIN_HEART_MARGIN = 0.5, 0.35
+# How much of the caudal end of the measured spine may lie outside the image.
+MAX_INFERRED_VERTEBRAE = 0.7
 GLARE_LEVEL = 225
 BLURRED_SHARPNESS, UNUSABLE_SHARPNESS = 0.48, 0.34
 
 
 def find_fault(reading: Reading, scores: Scores) -> Reason | None:
     """Return a fault that forces a warning, because the networks can be sure and wrong under it."""
-    shape = reading.localization.shape
-    dorsal_edges = shape[EDGES] + MIN_SPINE_MARGIN * get_perpendicular(
-        np.gradient(shape[EDGES], axis=0)
-    )
-    spine = cut_spine(dorsal_edges, max(scores.long_axis, scores.short_axis))
-    if _measure_overflow(reading, spine) > 0:
+    if _is_spine_cut_off(reading, scores):
         return Reason.SPINE_CUT_OFF
-    if _measure_overflow(reading, shape[CARINA:]) > -MIN_HEART_MARGIN:
+    if _measure_overflow(reading, reading.localization.shape[CARINA:]) > -MIN_HEART_MARGIN:
         return Reason.ANATOMY_NOT_FOUND
     if _is_angle_unsafe(reading, scores):
         return Reason.STEEP_ANGLE
@@ -68,6 +65,13 @@ def _measure_overflow(reading: Reading, points: FloatArray) -> float:
     image_shape = transform_points(reading.to_image, reading.localization.shape)
     overflow = get_overflow(transform_points(reading.to_image, points), reading.image_shape)
     return overflow / max(get_vertebra_length(image_shape), 1)
+
+
+def _is_spine_cut_off(reading: Reading, scores: Scores) -> bool:
+    edges = reading.localization.shape[EDGES]
+    dorsal_edges = edges + MIN_SPINE_MARGIN * get_perpendicular(np.gradient(edges, axis=0))
+    vertebra_count = max(scores.long_axis, scores.short_axis) - MAX_INFERRED_VERTEBRAE
+    return _measure_overflow(reading, cut_spine(dorsal_edges, vertebra_count)) > 0
 
 
 def _is_angle_unsafe(reading: Reading, scores: Scores) -> bool:
