@@ -30,15 +30,15 @@ export function AboutModelScreen({ navigation }: MainScreenProps<"AboutModel">):
         statements={[
           "No veterinarian has validated it. Check the drawn lines on every result.",
           "It is for dogs only. It assumes a right lateral view and does not check which side was down.",
-          "A photo taken at an angle can be wrong with no warning unless all four edges of the radiograph are in view.",
-          "Fluid over the heart's border or misshapen vertebrae can mislead it, and it slightly under-reads very large hearts.",
+          "An imported photo taken at an angle can be wrong with no warning unless all four edges of the radiograph are in view.",
+          "Fluid over the heart's border or misshapen vertebrae can mislead it.",
         ]}
       />
       <TopicCard
         icon={Target}
         title="How accurate it is"
         statements={[
-          "On 23 radiographs that it did not learn from, it differed from the model-labelled reference by about 0.2 VHS and 0.1 VLAS on average.",
+          "On 23 radiographs that it did not learn from, it differed from the model-labelled reference by 0.12 VHS and 0.11 VLAS on average. Photos and low-resolution images differ more.",
           "On three radiographs measured by people, that reference read 0.2 to 0.4 VHS higher than they did.",
           "Its accuracy on your own equipment has not been measured.",
         ]}
