@@ -6,7 +6,7 @@ import numpy as np
 import typer
 
 from training.dataset import Radiograph, load_radiographs
-from training.trials import map_radiographs
+from training.trials import create_random, map_radiographs
 from vertecor.engine.anatomy import View
 from vertecor.engine.confidence import extract_features
 from vertecor.engine.geometry import FloatArray
@@ -29,7 +29,10 @@ def predict_shape(engine: Engine, radiograph: Radiograph) -> list[tuple[str, Flo
 
 
 def write_pseudo_labels(
-    output: Path, weights_directory: Path = WEIGHTS_DIRECTORY, processes: int = 2
+    output: Path,
+    weights_directory: Path = WEIGHTS_DIRECTORY,
+    limit: int | None = None,
+    processes: int = 2,
 ) -> None:
     """Write the more certain shapes to the .npz file `output`, keyed by image id."""
     unlabelled = [
@@ -37,7 +40,8 @@ def write_pseudo_labels(
         for item in load_radiographs("train")
         if item.view is View.DOG_LATERAL and not item.label and not item.is_excluded
     ]
-    predictions = map_radiographs(predict_shape, unlabelled, weights_directory, processes)
+    unlabelled.sort(key=lambda item: create_random(item.id).random())
+    predictions = map_radiographs(predict_shape, unlabelled[:limit], weights_directory, processes)
     ids, shapes, uncertainties = zip(*predictions, strict=True)
     vhs = np.array([score_shape(shape).vhs for shape in shapes])
     uncertainty, bands = np.array(uncertainties), np.digitize(vhs, VHS_BAND_LIMITS)

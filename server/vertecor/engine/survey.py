@@ -1,4 +1,4 @@
-"""The first stage: orientation, rough position of the thorax, and view."""
+"""The survey network's tasks: orientation, rough position of the thorax, and view."""
 
 from concurrent.futures import Executor
 
