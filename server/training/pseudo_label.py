@@ -6,7 +6,8 @@ import numpy as np
 import typer
 
 from training.dataset import Radiograph, load_radiographs
-from training.trials import create_random, map_radiographs
+from training.trials import map_radiographs
+from training.view_trials import sample_view_groups
 from vertecor.engine.anatomy import View
 from vertecor.engine.confidence import extract_features
 from vertecor.engine.geometry import FloatArray
@@ -40,8 +41,8 @@ def write_pseudo_labels(
         for item in load_radiographs("train")
         if item.view is View.DOG_LATERAL and not item.label and not item.is_excluded
     ]
-    unlabelled.sort(key=lambda item: create_random(item.id).random())
-    predictions = map_radiographs(predict_shape, unlabelled[:limit], weights_directory, processes)
+    sample = sample_view_groups(unlabelled, limit)
+    predictions = map_radiographs(predict_shape, sample, weights_directory, processes)
     ids, shapes, uncertainties = zip(*predictions, strict=True)
     vhs = np.array([score_shape(shape).vhs for shape in shapes])
     uncertainty, bands = np.array(uncertainties), np.digitize(vhs, VHS_BAND_LIMITS)
@@ -49,7 +50,7 @@ def write_pseudo_labels(
     is_kept = (uncertainty < np.minimum(limits, np.quantile(uncertainty, 0.9))) & (vhs > 7.5)
     kept = {ids[index]: shapes[index] for index in np.flatnonzero(is_kept)}
     np.savez(output, allow_pickle=False, **kept)
-    typer.echo(f"Kept {len(kept)} of {len(unlabelled)} images.")
+    typer.echo(f"Kept {len(kept)} of {len(sample)} images.")
 
 
 if __name__ == "__main__":

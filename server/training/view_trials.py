@@ -24,7 +24,7 @@ def get_view_group(radiograph: Radiograph) -> str:
     return f"{radiograph.species} {'frontal' if radiograph.view is View.FRONTAL else 'lateral'}"
 
 
-def sample_view_groups(radiographs: list[Radiograph], group_limit: int) -> list[Radiograph]:
+def sample_view_groups(radiographs: list[Radiograph], group_limit: int | None) -> list[Radiograph]:
     """Return all of full/ and human/, and a seeded sample of each view group in small/."""
     groups = defaultdict(list)
     for radiograph in sorted(radiographs, key=lambda item: create_random(item.id).random()):

@@ -11,7 +11,6 @@ import numpy as np
 from vertecor.engine.anatomy import (
     CROP_CENTER,
     EDGE_COUNT,
-    EDGES,
     PIXELS_PER_VERTEBRA,
     THORAX_SIZE,
     fit_heart_crop,
@@ -98,7 +97,7 @@ def localize_landmarks(
     coarse_edges = merge_edges(np.array([thorax.edges for thorax in thoraxes]))
     coarse = np.vstack([coarse_edges, merge_hearts(coarse_hearts).points])
 
-    spine = refine_endplates(networks.endplate, executor, image, coarse[EDGES])
+    spine = refine_endplates(networks.endplate, executor, image, coarse_edges)
     fine_hearts = run_ensemble(_predict_heart, networks.heart, fit_heart_crop(coarse))
     heart = merge_hearts(coarse_hearts + FINE_HEART_WEIGHT * fine_hearts)
     shape = np.vstack([spine.points, heart.points])

@@ -21,7 +21,7 @@ from vertecor.engine.geometry import (
     get_scale,
     transform_points,
 )
-from vertecor.engine.heatmaps import convert_to_probabilities, locate_peaks, map_cells
+from vertecor.engine.heatmaps import convert_to_probabilities, locate_peak, map_cells
 from vertecor.engine.networks import Network
 from vertecor.engine.orientation import ORIENTATIONS, POSE_COUNT, Orientation
 from vertecor.engine.preprocessing import OVERSAMPLING, sample_crops, shrink_image
@@ -78,5 +78,5 @@ def _fit_field(image: GrayImage, shape: FloatArray, side_vertebrae: float) -> Fl
 def _predict_keypoints(network: Network, image: GrayImage, matrix: FloatArray) -> FloatArray:
     [crop] = sample_crops(image, [matrix], SURVEY_SIZE)
     heatmaps = convert_to_probabilities(network.predict_crop(crop)[0])
-    cells = locate_peaks(heatmaps, radius=3).points
+    cells = np.array([locate_peak(heatmap, radius=3) for heatmap in heatmaps])
     return map_cells(cells, matrix, stride=SURVEY_SIZE / heatmaps.shape[-1])
