@@ -22,7 +22,7 @@ test.beforeEach(async ({ page }) => {
         },
         { studyDate: "2025-03-07" },
         { studyDate: "2024-09-07", source: "manual", vhs: 9.4, vlas: null },
-        { studyDate: "2024-03-07", analysis: { confidence: 0.41, reason: "glare" } },
+        { studyDate: "2024-03-07", analysis: { confidence: 0.41, reason: "steep_angle" } },
       ],
     },
     { name: "Sir Reginald Fluffington of the Northern Marshes the Third" },
